@@ -1,0 +1,29 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  '@sentry',
+  'lucide-react-native',
+  'nanoid',
+  'standard-navigation',
+];
+
+/** Jest runs the `*.test.tsx` files on the phone code path. Vitest runs `*.test.ts` in Node. */
+const createProject = (platform) => {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/mockNativeModules.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+};
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
