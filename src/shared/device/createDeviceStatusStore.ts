@@ -1,0 +1,19 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import type { DeviceStatus, DeviceStatusStore } from './deviceStatus';
+
+/** Follows the app state and the network for the life of the process. */
+export function createDeviceStatusStore(): DeviceStatusStore {
+  // iOS reports `inactive` under Control Centre or a purchase sheet, with the app still visible.
+  const store = createStore<DeviceStatus>(() => ({
+    isForeground: AppState.currentState !== 'background',
+    isOnline: true,
+  }));
+  AppState.addEventListener('change', (appState) =>
+    store.setState({ isForeground: appState !== 'background' }),
+  );
+  addNetworkStateListener(({ isConnected }) => store.setState({ isOnline: isConnected !== false }));
+  return store;
+}
