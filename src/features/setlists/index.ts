@@ -1,0 +1,2 @@
+export { findSongPosition } from './songPosition';
+export { useSongPosition } from './useSongPosition';
