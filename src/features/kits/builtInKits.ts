@@ -1,0 +1,54 @@
+import {
+  BUILT_IN_KIT_IDS,
+  DEFAULT_KIT_ID,
+  type BuiltInKitId,
+  type SoundRef,
+  type SoundRole,
+} from '@/shared/music/kits';
+
+import * as acoustic from './sounds/acousticRecipes';
+import * as electronic from './sounds/electronicRecipes';
+import type { Recipe } from './sounds/recipe';
+
+export interface BuiltInSound extends SoundRef {
+  kitId: BuiltInKitId;
+}
+
+export type PlayableSounds = Record<SoundRole, BuiltInSound>;
+
+export const KIT_RECIPES: Record<BuiltInKitId, Record<SoundRole, Recipe>> = {
+  classic: { accent: acoustic.BELL, normal: acoustic.TICK, ghost: acoustic.LIGHT_TICK },
+  wood: { accent: acoustic.HIGH_BLOCK, normal: acoustic.LOW_BLOCK, ghost: acoustic.MUTED_BLOCK },
+  drum: { accent: acoustic.KICK, normal: acoustic.SNARE, ghost: acoustic.HI_HAT },
+  digital: { accent: electronic.HIGH_CLICK, normal: electronic.LOW_CLICK, ghost: electronic.BLIP },
+  soft: { accent: acoustic.HIGH_MALLET, normal: acoustic.LOW_MALLET, ghost: acoustic.FELT_TAP },
+  percussion: { accent: acoustic.COWBELL, normal: acoustic.CLAVE, ghost: acoustic.SHAKER },
+  oscillator: {
+    accent: electronic.HIGH_TONE,
+    normal: electronic.LOW_TONE,
+    ghost: electronic.SHORT_TONE,
+  },
+};
+
+const FREE_KIT_IDS: readonly string[] = ['classic', 'wood'] satisfies BuiltInKitId[];
+
+export function isBuiltInKitId(kitId: string): kitId is BuiltInKitId {
+  return BUILT_IN_KIT_IDS.some((builtInId) => builtInId === kitId);
+}
+
+export function isKitLocked(kitId: string, isPremium: boolean): boolean {
+  return !isPremium && !FREE_KIT_IDS.includes(kitId);
+}
+
+export function getBuiltInSounds(kitId: BuiltInKitId): PlayableSounds {
+  return {
+    accent: { kitId, role: 'accent' },
+    normal: { kitId, role: 'normal' },
+    ghost: { kitId, role: 'ghost' },
+  };
+}
+
+/** A record from a newer version may name an unknown kit, which resolves to the default kit. */
+export function resolveSound({ kitId, role }: SoundRef): BuiltInSound {
+  return { kitId: isBuiltInKitId(kitId) ? kitId : DEFAULT_KIT_ID, role };
+}
