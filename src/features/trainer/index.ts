@@ -1,0 +1,2 @@
+export { createTrainerConfigStore, TrainerConfigContext } from './trainerConfigStore';
+export type { TrainerConfigStore } from './trainerConfigStore';
