@@ -1,0 +1,3 @@
+export { connectLockScreen } from './connectLockScreen';
+export { createAudioSession } from './createAudioSession';
+export { subscribeToSystemInterruptions } from './subscribeToSystemInterruptions';

@@ -1,0 +1,131 @@
+// Stands in for AudioManager and PlaybackNotificationManager of react-native-audio-api 0.13.6,
+// following its Objective-C or Kotlin source for the platform of the Jest project.
+import { Platform } from 'react-native';
+
+const IOS_DEFAULT_CONTROLS = [
+  'play',
+  'pause',
+  'nextTrack',
+  'previousTrack',
+  'skipForward',
+  'skipBackward',
+  'seekTo',
+];
+
+const createInitialState = () => ({
+  /** iOS: the argument of the last `setAudioSessionOptions`. */
+  sessionOptions: null,
+  isSessionActive: false,
+  isObservingInterruptions: false,
+  /** iOS refuses to activate a session during a call. */
+  isCallActive: false,
+  /** Android: the type of the audio focus that the app holds. */
+  focusType: null,
+  /** The notification's metadata, or null while it is hidden. */
+  notification: null,
+  enabledControls: new Set(),
+  notificationCallCount: 0,
+  isNotificationCallPending: false,
+});
+
+const isIos = Platform.OS === 'ios';
+const state = createInitialState();
+const subscriptions = new Set();
+
+function addListener(eventName, listener) {
+  const subscription = { eventName, listener, remove: () => subscriptions.delete(subscription) };
+  subscriptions.add(subscription);
+  return subscription;
+}
+
+function emitEvent(eventName, payload = {}) {
+  for (const subscription of subscriptions) {
+    if (subscription.eventName === eventName) subscription.listener(payload);
+  }
+}
+
+function emitInterruption(payload) {
+  const isDelivered = isIos ? state.isObservingInterruptions : state.focusType !== null;
+  if (isDelivered) emitEvent('interruption', payload);
+}
+
+async function runNotificationCall(applyChange) {
+  if (state.isNotificationCallPending)
+    throw new Error('Overlapping notification calls race on iOS');
+  state.isNotificationCallPending = true;
+  await Promise.resolve();
+  applyChange();
+  state.notificationCallCount += 1;
+  state.isNotificationCallPending = false;
+}
+
+function showNotification(info) {
+  if (isIos && state.notificationCallCount === 0) {
+    state.enabledControls = new Set(IOS_DEFAULT_CONTROLS);
+  }
+  state.notification = { ...state.notification, ...info };
+}
+
+export const AudioManager = {
+  addSystemEventListener: addListener,
+  setAudioSessionOptions(options) {
+    if (isIos) state.sessionOptions = options;
+  },
+  async setAudioSessionActivity(isActive) {
+    if (!isIos) return;
+    if (isActive && state.isCallActive) throw new Error('Failed to set audio session active state');
+    state.isSessionActive = isActive;
+  },
+  observeAudioInterruptions(focusType) {
+    if (isIos) state.isObservingInterruptions = Boolean(focusType);
+    else state.focusType = focusType === true ? 'gain' : focusType || null;
+  },
+};
+
+export const PlaybackNotificationManager = {
+  addEventListener: addListener,
+  show: (info) => runNotificationCall(() => showNotification(info)),
+  enableControl: (control, isEnabled) =>
+    runNotificationCall(() => {
+      showNotification({});
+      if (isEnabled) state.enabledControls.add(control);
+      else state.enabledControls.delete(control);
+    }),
+  hide: () =>
+    runNotificationCall(() => {
+      state.notification = null;
+      if (!isIos) state.enabledControls.clear();
+    }),
+};
+
+/** The operating system's side, for a test to drive and inspect. */
+export const audioSystem = {
+  state,
+  resetState() {
+    Object.assign(state, createInitialState());
+    subscriptions.clear();
+  },
+  beginCall() {
+    Object.assign(state, { isCallActive: true, isSessionActive: false });
+    emitInterruption({ type: 'began', shouldResume: false });
+  },
+  endCall() {
+    state.isCallActive = false;
+    emitInterruption({ type: 'ended', shouldResume: true });
+  },
+  playNotificationSound() {
+    if (state.focusType !== null) emitEvent('duck');
+  },
+  changeRoute(reason) {
+    if (isIos) emitEvent('routeChange', { reason });
+  },
+  pressControl(control) {
+    if (state.notification === null || !state.enabledControls.has(control)) {
+      throw new Error(`The lock screen does not offer the control "${control}"`);
+    }
+    emitEvent(`playbackNotification${control[0].toUpperCase()}${control.slice(1)}`);
+  },
+  dismissNotification() {
+    if (!isIos) emitEvent('playbackNotificationDismissed');
+  },
+};
