@@ -1,3 +1,5 @@
+import type { LimitViolation, RecordCounts } from './limits';
+import type { StoredRecord, StoredRecords } from './storedRecord';
 import type {
   CustomKit,
   LibraryRecord,
@@ -8,7 +10,7 @@ import type {
 } from '../records/records';
 import { createStoreContext, type ReadonlyStore } from '../store/createStoreContext';
 
-export type RecordCounts = Record<RecordKind, number>;
+export type { RecordCounts };
 
 export interface LibraryState {
   /** False until the stored records are read. The metronome does not wait for it; writes do. */
@@ -32,16 +34,13 @@ export type RecordDraft = Draft<Setlist> | PresetDraft | Draft<CustomKit>;
 
 export type WriteResult =
   | { status: 'saved' }
-  /** The write would exceed the free tier's limit for `kind`. Nothing was written. */
-  | { status: 'locked'; kind: RecordKind }
-  /** The write would exceed the library's capacity. Nothing was written. */
-  | { status: 'full' }
+  | LimitViolation
   /** Storage refused the write, and has already notified the user. */
   | { status: 'failed' };
 
 export interface LibraryStore extends ReadonlyStore<LibraryState> {
   createRecordId: () => string;
-  /** Finds a live record. */
+  /** Finds a live record, or a deleted setlist that is visible because it has live presets. */
   findRecord: <Kind extends RecordKind>(
     ref: RecordRef<Kind>,
   ) => Extract<LibraryRecord, { kind: Kind }> | undefined;
@@ -56,6 +55,15 @@ export interface LibraryStore extends ReadonlyStore<LibraryState> {
   /** Writes a tombstone. Deleting a setlist also deletes its presets. */
   deleteRecord: (ref: RecordRef) => Promise<WriteResult>;
   moveRecord: (ref: RecordRef<'setlist' | 'preset'>, toIndex: number) => Promise<WriteResult>;
+  /** For sync: the records with their tombstones and dirty marks. */
+  getStoredRecords: () => StoredRecords;
+  /**
+   * For sync: writes what `planChanges` returns, without a new stamp or a limit. No other mutation
+   * runs between the plan and its write. Resolves to false when storage refused.
+   */
+  updateStoredRecords: (
+    planChanges: (records: StoredRecords) => StoredRecord[],
+  ) => Promise<boolean>;
 }
 
 export const [LibraryContext, useLibrary, useLibraryState] =

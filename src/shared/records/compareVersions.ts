@@ -5,10 +5,14 @@ export function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+export function isPlainObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
 /** Serialises with sorted keys, so that equal content gives equal text on every device. */
 function toCanonicalJson(record: LibraryRecord): string {
   return JSON.stringify(record, (_key, value: unknown) => {
-    if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+    if (!isPlainObject(value)) return value;
     const entries = Object.entries(value);
     return Object.fromEntries(entries.sort(([first], [second]) => compareStrings(first, second)));
   });

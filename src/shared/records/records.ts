@@ -35,6 +35,8 @@ export type LibraryRecord = Setlist | Preset | CustomKit;
 
 export type RecordKind = LibraryRecord['kind'];
 
+export const RECORD_KINDS: readonly RecordKind[] = ['setlist', 'preset', 'kit'];
+
 export interface RecordRef<Kind extends RecordKind = RecordKind> {
   kind: Kind;
   id: string;

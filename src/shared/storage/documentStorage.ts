@@ -19,6 +19,7 @@ export interface DocumentStorage {
   readDocuments<Value>(keys: string[], parse: (value: unknown) => Value): Promise<Value[]>;
   /** Writes run in call order. Resolves to false when the write failed. */
   writeDocuments(entries: [key: string, value: unknown][]): Promise<boolean>;
+  removeDocuments(keys: string[]): Promise<boolean>;
 }
 
 export function createDocumentStorage(
@@ -83,5 +84,8 @@ export function createDocumentStorage(
           ]),
         ),
       ),
+
+    removeDocuments: (keys) =>
+      enqueueWrite(() => backend.multiRemove(keys.map((key) => KEY_PREFIX + key))),
   };
 }

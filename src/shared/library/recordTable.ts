@@ -1,0 +1,77 @@
+import { processInSlices } from './slices';
+import {
+  getKeyPrefix,
+  getRecordKey,
+  parseStoredRecord,
+  type StoredRecord,
+  type StoredRecords,
+} from './storedRecord';
+import { compareStrings } from '../records/compareVersions';
+import type { RecordKind } from '../records/records';
+import type { DocumentStorage } from '../storage/documentStorage';
+
+/** Recent tombstones let an undo beat its delete, and repeat deletes after a server restore. */
+export const RETAINED_TOMBSTONE_COUNT = 500;
+
+/** The stored records and their copy in memory, which changes only after the disk has. */
+export interface RecordTable {
+  records: StoredRecords;
+  loadKind: (kind: RecordKind) => Promise<void>;
+  /** Resolves to false when a slice failed. Earlier slices stay written. */
+  writeRecords: (
+    changes: readonly StoredRecord[],
+    onProgress?: (writtenCount: number) => void,
+  ) => Promise<boolean>;
+}
+
+/**
+ * A `changed` tombstone has yet to reach the server. A setlist's tombstone names the setlist if
+ * another device adds a preset to it.
+ */
+function isDisposable({ record, syncStatus }: StoredRecord): boolean {
+  return record.deleted && record.kind !== 'setlist' && syncStatus !== 'changed';
+}
+
+export function createRecordTable(storage: DocumentStorage): RecordTable {
+  const records = new Map<string, StoredRecord>();
+
+  function cacheRecords(storedRecords: StoredRecord[]): void {
+    for (const stored of storedRecords) records.set(getRecordKey(stored.record), stored);
+  }
+
+  async function pruneTombstones(): Promise<void> {
+    const keys = [...records.values()]
+      .filter(isDisposable)
+      .sort((first, second) => compareStrings(second.record.updatedAt, first.record.updatedAt))
+      .slice(RETAINED_TOMBSTONE_COUNT)
+      .map(({ record }) => getRecordKey(record));
+    if (keys.length === 0 || !(await storage.removeDocuments(keys))) return;
+    for (const key of keys) records.delete(key);
+  }
+
+  return {
+    records,
+
+    async loadKind(kind) {
+      await processInSlices(await storage.listKeys(getKeyPrefix(kind)), async (keys) =>
+        cacheRecords(await storage.readDocuments(keys, parseStoredRecord)),
+      );
+    },
+
+    async writeRecords(changes, onProgress) {
+      let writtenCount = 0;
+      const isComplete = await processInSlices(changes, async (slice) => {
+        const isWritten = await storage.writeDocuments(
+          slice.map((stored) => [getRecordKey(stored.record), stored]),
+        );
+        if (!isWritten) return false;
+        cacheRecords(slice);
+        writtenCount += slice.length;
+        onProgress?.(writtenCount);
+        return true;
+      });
+      if (changes.some(isDisposable)) await pruneTombstones();
+      return isComplete;
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { parseRecord } from '../records/parseRecord';
+import type { LibraryRecord, RecordKind, RecordRef } from '../records/records';
+import type { RejectionReason } from '../records/syncProtocol';
+
+const SYNC_STATUSES = ['new', 'changed', 'synced'] as const;
+
+/** A record and its dirty mark. They share one storage value, so they cannot disagree. */
+export interface StoredRecord {
+  record: LibraryRecord;
+  /** The server has no known version (`new`), another version (`changed`) or this one (`synced`). */
+  syncStatus: (typeof SYNC_STATUSES)[number];
+  /** Why the server refused this version. */
+  rejection?: RejectionReason;
+}
+
+/** Every record on the device, tombstones included, by `getRecordKey`. */
+export type StoredRecords = ReadonlyMap<string, StoredRecord>;
+
+export function getKeyPrefix(kind: RecordKind): string {
+  return `${kind}:`;
+}
+
+export function getRecordKey({ kind, id }: RecordRef): string {
+  return getKeyPrefix(kind) + id;
+}
+
+export function markDirty(record: LibraryRecord, previous: StoredRecord | undefined): StoredRecord {
+  return { record, syncStatus: !previous || previous.syncStatus === 'new' ? 'new' : 'changed' };
+}
+
+export function parseStoredRecord(value: unknown): StoredRecord {
+  const stored = value as StoredRecord;
+  if (!SYNC_STATUSES.includes(stored.syncStatus)) {
+    throw new Error(`syncStatus must be one of: ${SYNC_STATUSES.join(', ')}`);
+  }
+  return { ...stored, record: parseRecord(stored.record) };
+}
