@@ -44,3 +44,23 @@ export interface PushResponse {
   /** One result for each pushed record, in the same order. */
   results: PushResult[];
 }
+
+/** The verdicts on a receipt, which `POST /auth/session` sends with status 403. */
+export type ReceiptErrorCode =
+  'invalidReceipt' | 'wrongProduct' | 'purchasePending' | 'purchaseRevoked';
+
+export type ErrorCode =
+  | ReceiptErrorCode
+  | 'invalidRequest'
+  | 'invalidToken'
+  | 'notFound'
+  | 'rateLimited'
+  | 'internalError'
+  | 'storeUnavailable'
+  | 'databaseUnavailable';
+
+/** The body of a 4xx or 5xx response. */
+export interface ErrorResponse {
+  code: ErrorCode;
+  message: string;
+}
