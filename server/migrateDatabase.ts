@@ -16,5 +16,8 @@ export async function migrateDatabase(databaseUrl: string, log: FastifyBaseLogge
     // Several processes may start at once.
     advisoryLockMode: 'wait',
     log: (message) => log.debug(message),
+  }).catch((error: NodeJS.ErrnoException) => {
+    // A connection refused on several addresses is an AggregateError, which has only a code.
+    throw new Error(`cannot migrate the database at DATABASE_URL: ${error.message || error.code}`);
   });
 }
