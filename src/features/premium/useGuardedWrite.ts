@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import type { WriteResult } from '@/shared/library/libraryStore';
+import { LIBRARY_CAPACITY } from '@/shared/library/limits';
 import { useNotices } from '@/shared/notices/noticeStore';
 import type { RecordKind } from '@/shared/records/records';
 
@@ -27,8 +28,13 @@ export function useGuardedWrite(): (write: () => Promise<WriteResult>) => Promis
       if (result.status === 'locked' && (await requestUnlock(UNLOCK_REASON_BY_KIND[result.kind]))) {
         result = await write();
       }
-      if (result.status === 'full')
-        showNotice({ messageKey: 'premium.libraryFull', isError: true });
+      if (result.status === 'full') {
+        showNotice({
+          messageKey: `premium.libraryFull.${result.kind}`,
+          values: { limit: LIBRARY_CAPACITY[result.kind] },
+          isError: true,
+        });
+      }
       return result.status === 'saved';
     },
     [requestUnlock, showNotice],
