@@ -7,10 +7,12 @@ import type { AppServices } from '@/shared/services/appServices';
 import { createDocumentStorage } from '@/shared/storage/documentStorage';
 
 import { consumeLaunchOptions } from './launchOptions';
+import { DevPanel } from './panel/DevPanel';
 import { prepareInstall } from './prepareInstall';
 import { noOpDiagnostics, noOpPush } from './standIns/noOpServices';
 import { standInAdSlot } from './standIns/standInAdSlot';
 import { createStandInBilling } from './standIns/standInBilling';
+import { subscribeToInterruptions } from './standIns/standInInterruptions';
 import { standInStore } from './standIns/standInStore';
 
 const options = consumeLaunchOptions();
@@ -20,17 +22,15 @@ standInStore.setState(({ account, syncPort }) => ({
 }));
 
 const storage = createDocumentStorage(AsyncStorage, noOpDiagnostics.reportError);
+const syncUrl = `http://${options.devHost}:${standInStore.getState().syncPort}`;
 
 const services: AppServices = {
   billing: createStandInBilling(standInStore, storage),
   adSlot: standInAdSlot,
   diagnostics: noOpDiagnostics,
   push: noOpPush,
-  syncUrl: `http://${options.devHost}:${standInStore.getState().syncPort}`,
-  subscribeToInterruptions: (listener) =>
-    standInStore.subscribe((state, previous) => {
-      if (state.interruptionCount > previous.interruptionCount) listener();
-    }),
+  syncUrl,
+  subscribeToInterruptions,
 };
 
 function DevApp(): ReactElement | null {
@@ -40,7 +40,13 @@ function DevApp(): ReactElement | null {
     void prepareInstall(options, services.billing, storage).then(() => setIsPrepared(true));
   }, []);
 
-  return isPrepared ? <App services={services} /> : null;
+  if (!isPrepared) return null;
+  return (
+    <>
+      <App services={services} />
+      <DevPanel hasTab={options.showsPanel} storage={storage} syncUrl={syncUrl} />
+    </>
+  );
 }
 
 registerRootComponent(DevApp);

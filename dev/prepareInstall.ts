@@ -1,9 +1,14 @@
 import { PERSISTED_ENTITLEMENT } from '@/features/premium/entitlementCache';
+import { createLibraryStore } from '@/shared/library/createLibraryStore';
+import { createRecordId } from '@/shared/library/createRecordId';
 import type { Billing } from '@/shared/services/billing';
 import type { DocumentStorage } from '@/shared/storage/documentStorage';
 
+import { SAMPLE_LIBRARY } from './sampleLibrary';
 import { setOrderStatus } from './standIns/standInState';
 import { standInStore } from './standIns/standInStore';
+
+const SAMPLE_SEEDED_KEY = 'dev:sampleSeeded';
 
 export interface LaunchOptions {
   /** The host that serves the app, and so also the dev sync server. */
@@ -24,6 +29,21 @@ async function grantPremium(billing: Billing, storage: DocumentStorage): Promise
   await storage.writeDocuments([[PERSISTED_ENTITLEMENT.key, await billing.restore()]]);
 }
 
+/** Seeds once for each install, so that edits and deletions of the sample are kept. */
+export async function seedSampleLibrary(storage: DocumentStorage): Promise<void> {
+  const [isSeeded] = await storage.readDocuments([SAMPLE_SEEDED_KEY], Boolean);
+  if (isSeeded) return;
+
+  const library = createLibraryStore({
+    storage,
+    isPremium: () => true,
+    createId: createRecordId,
+    getNowMs: Date.now,
+  });
+  await library.saveRecords(SAMPLE_LIBRARY);
+  await storage.writeDocuments([[SAMPLE_SEEDED_KEY, true]]);
+}
+
 /** Applies the launch options that must be in storage before the app reads it. */
 export async function prepareInstall(
   options: LaunchOptions,
@@ -31,4 +51,5 @@ export async function prepareInstall(
   storage: DocumentStorage,
 ): Promise<void> {
   if (options.grantsPremium) await grantPremium(billing, storage);
+  if (options.seedsSample) await seedSampleLibrary(storage);
 }

@@ -24,8 +24,8 @@ function StandInBanner({ onLoad, onError }: AdBannerProps): ReactElement | null 
 
 export const standInAdSlot: AdSlot = {
   Banner: StandInBanner,
-  hasPrivacyOptions: async () => false,
-  showPrivacyOptions: async () => {},
+  hasPrivacyOptions: async () => standInStore.getState().requiresAdConsent,
+  showPrivacyOptions: async () => alert('A store build shows the ad vendor’s consent form here.'),
 };
 
 const styles = StyleSheet.create({

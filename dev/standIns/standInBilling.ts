@@ -46,7 +46,8 @@ export function createStandInBilling(store: StandInStore, storage: DocumentStora
       const ownedEntitlement = await restoreEntitlement();
       if (ownedEntitlement.premium) return { status: 'purchased', entitlement: ownedEntitlement };
 
-      const status = store.getState().purchaseOutcome;
+      const status = store.getState().nextPurchaseOutcome;
+      store.setState({ nextPurchaseOutcome: 'purchased' });
       if (status === 'cancelled') return { status };
       setOrderStatus(store, status);
       return status === 'pending' ? { status } : { status, entitlement: createEntitlement(true) };

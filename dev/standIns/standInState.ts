@@ -12,12 +12,11 @@ export interface StandInState {
   /** The signed-in app store account, which is also the sync account. */
   account: string;
   ordersByAccount: Record<string, Order>;
-  purchaseOutcome: PurchaseOutcome['status'];
+  nextPurchaseOutcome: PurchaseOutcome['status'];
   isStoreOffline: boolean;
   isAdFailing: boolean;
+  requiresAdConsent: boolean;
   syncPort: number;
-  /** Each increment is one simulated audio interruption. */
-  interruptionCount: number;
 }
 
 export type StandInStore = StoreApi<StandInState>;
@@ -25,11 +24,11 @@ export type StandInStore = StoreApi<StandInState>;
 export const DEFAULT_STAND_IN_STATE: StandInState = {
   account: 'musician',
   ordersByAccount: {},
-  purchaseOutcome: 'purchased',
+  nextPurchaseOutcome: 'purchased',
   isStoreOffline: false,
   isAdFailing: false,
+  requiresAdConsent: false,
   syncPort: 8787,
-  interruptionCount: 0,
 };
 
 export function selectOrder(state: StandInState): Order | undefined {
