@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
+  if (message === undefined) return null;
+  return (
+    <Text role="alert" variant="label" color="danger">
+      {message}
+    </Text>
+  );
+}
