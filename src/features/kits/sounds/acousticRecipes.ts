@@ -3,7 +3,7 @@ import type { Recipe } from './recipe';
 /** The escapement of a clockwork metronome, ringing in its wooden case. */
 export const TICK = {
   durationMs: 45,
-  peak: 0.68,
+  peak: 0.67,
   drive: 1.5,
   tones: [
     { hz: 560, gain: 0.3, decayMs: 9 },
@@ -18,7 +18,7 @@ export const TICK = {
 export const BELL: Recipe = {
   durationMs: 190,
   peak: 0.7,
-  drive: 1,
+  drive: 1.25,
   tones: [
     ...TICK.tones,
     { hz: 2093, gain: 0.3, decayMs: 52 },
@@ -30,7 +30,7 @@ export const BELL: Recipe = {
 
 export const LIGHT_TICK: Recipe = {
   durationMs: 25,
-  peak: 0.65,
+  peak: 0.63,
   drive: 1.4,
   tones: [
     { hz: 1480, gain: 0.8, decayMs: 4 },
@@ -67,7 +67,7 @@ export const LOW_BLOCK: Recipe = {
 
 export const MUTED_BLOCK: Recipe = {
   durationMs: 35,
-  peak: 0.65,
+  peak: 0.62,
   drive: 1.3,
   tones: [
     { hz: 990, gain: 1, decayMs: 5.5 },
@@ -83,15 +83,15 @@ export const KICK: Recipe = {
   peak: 0.7,
   drive: 1.2,
   tones: [
-    { hz: 62, gain: 0.8, decayMs: 28, sweep: { fromHz: 260, timeMs: 11 } },
-    { hz: 540, gain: 0.7, decayMs: 9, sweep: { fromHz: 1500, timeMs: 3 } },
+    { hz: 62, gain: 0.68, decayMs: 30, sweep: { fromHz: 260, timeMs: 11 } },
+    { hz: 540, gain: 0.8, decayMs: 9, sweep: { fromHz: 1500, timeMs: 3 } },
   ],
   noises: [{ hz: 2600, q: 0.9, gain: 3.5, decayMs: 5 }],
 };
 
 export const SNARE: Recipe = {
   durationMs: 130,
-  peak: 0.5,
+  peak: 0.58,
   drive: 0.8,
   tones: [
     { hz: 195, gain: 0.5, decayMs: 18, sweep: { fromHz: 260, timeMs: 6 } },
@@ -105,23 +105,23 @@ export const SNARE: Recipe = {
 
 export const HI_HAT: Recipe = {
   durationMs: 50,
-  peak: 0.5,
-  drive: 1.5,
+  peak: 0.38,
+  drive: 1.7,
   tones: [
     { hz: 6230, gain: 0.15, decayMs: 10 },
     { hz: 7910, gain: 0.15, decayMs: 9 },
     { hz: 10_340, gain: 0.12, decayMs: 8 },
   ],
-  noises: [{ hz: 8800, q: 1.4, gain: 1.5, decayMs: 9 }],
+  noises: [{ hz: 8800, q: 1.4, gain: 1.5, decayMs: 8.5 }],
 };
 
 export const COWBELL: Recipe = {
   durationMs: 150,
-  peak: 0.65,
-  drive: 0.9,
+  peak: 0.68,
+  drive: 1.15,
   tones: [
-    { hz: 562, gain: 0.4, decayMs: 32 },
-    { hz: 845, gain: 0.6, decayMs: 26 },
+    { hz: 562, gain: 0.4, decayMs: 28 },
+    { hz: 845, gain: 0.6, decayMs: 23 },
     { hz: 1510, gain: 0.35, decayMs: 18 },
     { hz: 2270, gain: 0.3, decayMs: 14 },
     { hz: 3420, gain: 0.2, decayMs: 9 },
@@ -131,7 +131,7 @@ export const COWBELL: Recipe = {
 
 export const CLAVE: Recipe = {
   durationMs: 70,
-  peak: 0.55,
+  peak: 0.53,
   tones: [
     { hz: 2380, gain: 1, decayMs: 13 },
     { hz: 6150, gain: 0.15, decayMs: 3 },
@@ -141,15 +141,15 @@ export const CLAVE: Recipe = {
 
 export const SHAKER: Recipe = {
   durationMs: 50,
-  peak: 0.4,
-  drive: 1.5,
-  noises: [{ hz: 5800, q: 1.8, gain: 2, attackMs: 3, decayMs: 8 }],
+  peak: 0.35,
+  drive: 1.8,
+  noises: [{ hz: 5800, q: 1.8, gain: 2, attackMs: 3, decayMs: 7 }],
 };
 
 /** A marimba bar, whose first overtone is two octaves up, under a felt mallet. */
 export const HIGH_MALLET: Recipe = {
   durationMs: 130,
-  peak: 0.35,
+  peak: 0.37,
   tones: [
     { hz: 880, gain: 1, attackMs: 2, decayMs: 24 },
     { hz: 3520, gain: 0.06, attackMs: 2, decayMs: 6 },
@@ -158,7 +158,7 @@ export const HIGH_MALLET: Recipe = {
 
 export const LOW_MALLET: Recipe = {
   durationMs: 110,
-  peak: 0.28,
+  peak: 0.3,
   tones: [
     { hz: 659, gain: 1, attackMs: 2, decayMs: 20 },
     { hz: 2636, gain: 0.06, attackMs: 2, decayMs: 6 },
@@ -167,7 +167,7 @@ export const LOW_MALLET: Recipe = {
 
 export const FELT_TAP: Recipe = {
   durationMs: 45,
-  peak: 0.33,
+  peak: 0.35,
   tones: [
     { hz: 659, gain: 1, attackMs: 1.5, decayMs: 7 },
     { hz: 1090, gain: 0.2, attackMs: 1.5, decayMs: 4 },
