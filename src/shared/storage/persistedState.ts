@@ -1,6 +1,7 @@
 import type { Schema } from 'yup';
 
 import type { DocumentStorage } from './documentStorage';
+import { isPlainObject } from '../records/compareVersions';
 import type { ReadonlyStore } from '../store/createStoreContext';
 
 /** Describes one stored object, such as the settings. */
@@ -16,17 +17,27 @@ export async function loadState<Value extends object>(
   { key, schema, defaults }: PersistedState<Value>,
 ): Promise<Value> {
   const isValid = (value: Value): boolean => schema.isValidSync(value, { strict: true });
-  const [stored = defaults] = await storage.readDocuments([key], (value): Value =>
-    Object.assign({}, defaults, value),
-  );
-  if (isValid(stored)) return stored;
 
-  let recovered = defaults;
-  for (const [field, value] of Object.entries(stored)) {
-    const candidate = { ...recovered, [field]: value };
-    if (isValid(candidate)) recovered = candidate;
+  function parseState(value: unknown): Value {
+    if (!isPlainObject(value)) throw new Error(`${key} must be an object`);
+    return schema.validateSync({ ...defaults, ...value }, { strict: true });
   }
-  return recovered;
+
+  function repairState(value: unknown): Value {
+    if (!isPlainObject(value)) return defaults;
+    // Resetting a single field comes first, because some fields are valid only together.
+    for (const [field, defaultValue] of Object.entries(defaults)) {
+      const candidate = { ...defaults, ...value, [field]: defaultValue };
+      if (isValid(candidate)) return candidate;
+    }
+    return Object.entries(value).reduce((repaired, [field, storedValue]) => {
+      const candidate = { ...repaired, [field]: storedValue };
+      return isValid(candidate) ? candidate : repaired;
+    }, defaults);
+  }
+
+  const [state = defaults] = await storage.readDocuments([key], parseState, repairState);
+  return state;
 }
 
 /** Stores the selected value whenever it changes. Changes during a write share the next write. */

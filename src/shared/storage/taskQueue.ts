@@ -1,4 +1,4 @@
-type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A task that rejects does not stop later tasks. */
 export function createTaskQueue(): EnqueueTask {
