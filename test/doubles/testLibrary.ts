@@ -1,18 +1,11 @@
 import { createLibraryStore } from '@/shared/library/createLibraryStore';
-import type { LibraryStore, PresetDraft, RecordDraft } from '@/shared/library/libraryStore';
+import type { PresetDraft, RecordDraft } from '@/shared/library/libraryStore';
 import { DEFAULT_CLICK_SETTINGS } from '@/shared/music/clickSettings';
 import { createDocumentStorage, type StorageFailure } from '@/shared/storage/documentStorage';
 
 import { createMemoryBackend } from './memoryBackend';
 
 let idCount = 0;
-
-export function waitUntilLoaded(library: LibraryStore): Promise<void> {
-  return new Promise((resolve) => {
-    if (library.getState().isLoaded) resolve();
-    library.subscribe(({ isLoaded }) => isLoaded && resolve());
-  });
-}
 
 /** Opens the real library store on an in-memory backend, as a premium user by default. */
 export async function openTestLibrary({
@@ -24,7 +17,7 @@ export async function openTestLibrary({
   const storage = createDocumentStorage(backend, (failure) => failures.push(failure));
   const createId = () => `id-${(idCount += 1)}`;
   const library = createLibraryStore({ storage, isPremium, createId, getNowMs });
-  await waitUntilLoaded(library);
+  await library.loadResult;
   return { library, storage, backend, failures };
 }
 

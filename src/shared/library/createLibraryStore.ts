@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { buildRecords, countAddedRecords } from './drafts';
-import type { LibraryState, LibraryStore, WriteResult } from './libraryStore';
+import type { LibraryState, LibraryStore, LoadResult, WriteResult } from './libraryStore';
 import { deriveView, EMPTY_VIEW } from './libraryView';
 import { findLimitViolation } from './limits';
 import { planMove } from './ordering';
@@ -33,13 +33,14 @@ export function createLibraryStore(services: LibraryServices): LibraryStore {
     store.setState((state) => ({ ...deriveView(table.records, state), isLoaded }));
   }
 
-  async function loadRecords(): Promise<void> {
+  async function loadRecords(): Promise<LoadResult> {
     // The working click may use a custom kit, so kits do not wait for thousands of presets.
-    await table.loadKind('kit');
+    let unreadableCount = await table.loadKind('kit');
     publishRecords(false);
-    await table.loadKind('setlist');
-    await table.loadKind('preset');
+    unreadableCount += await table.loadKind('setlist');
+    unreadableCount += await table.loadKind('preset');
     publishRecords(true);
+    return { unreadableCount };
   }
 
   async function commitChanges(
@@ -75,10 +76,9 @@ export function createLibraryStore(services: LibraryServices): LibraryStore {
     return store.getState().presetsBySetlistId.get(setlistId) ?? [];
   }
 
-  void enqueueTask(loadRecords);
-
   return {
     ...store,
+    loadResult: enqueueTask(loadRecords),
     createRecordId: createId,
     findRecord,
 

@@ -57,6 +57,16 @@ export async function buildRecords(
   nowMs: number,
 ): Promise<LibraryRecord[]> {
   const lastOrderByListId = new Map<string | null, number>();
+  const hasSynced = [...records.values()].some(({ syncStatus }) => syncStatus === 'synced');
+
+  function assignStamp(previous: LibraryRecord | undefined, backupUpdatedAt?: string): string {
+    if (backupUpdatedAt && Date.parse(backupUpdatedAt) <= nowMs) {
+      // A record that a synced device lacks was deleted, and must beat the server's tombstone.
+      const isLatestKnownVersion = previous ? previous.updatedAt < backupUpdatedAt : !hasSynced;
+      if (isLatestKnownVersion) return backupUpdatedAt;
+    }
+    return createEditStamp(previous, nowMs);
+  }
 
   function assignOrder(draft: OrderedDraft, previous: LibraryRecord | undefined): number {
     const listId = getListId(draft);
@@ -68,13 +78,13 @@ export async function buildRecords(
     return order;
   }
 
-  function buildRecord(draft: RecordDraft): LibraryRecord {
+  function buildRecord({ backupUpdatedAt, ...draft }: RecordDraft): LibraryRecord {
     const previous = records.get(getRecordKey(draft))?.record;
     const changes = {
       ...draft,
       ...(draft.kind !== 'kit' && { order: assignOrder(draft, previous) }),
       name: draft.name.trim(),
-      updatedAt: createEditStamp(previous, nowMs),
+      updatedAt: assignStamp(previous, backupUpdatedAt),
       deleted: false,
     };
     return parseRecord(mergeFields(previous, changes));

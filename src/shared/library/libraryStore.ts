@@ -27,6 +27,8 @@ export interface LibraryState {
 type Draft<Saved extends LibraryRecord> = Omit<Saved, 'updatedAt' | 'deleted' | 'order'> & {
   /** When omitted, an existing record keeps its position and a new one is appended. */
   order?: number;
+  /** The record's stamp in a backup, so that restoring it cannot beat a later edit elsewhere. */
+  backupUpdatedAt?: string;
 };
 
 export type PresetDraft = Draft<Preset>;
@@ -38,7 +40,13 @@ export type WriteResult =
   /** Storage refused the write, and has already notified the user. */
   | { status: 'failed' };
 
+export interface LoadResult {
+  unreadableCount: number;
+}
+
 export interface LibraryStore extends ReadonlyStore<LibraryState> {
+  /** Resolves once `isLoaded` is true. */
+  loadResult: Promise<LoadResult>;
   createRecordId: () => string;
   /** Finds a live record, or a deleted setlist that is visible because it has live presets. */
   findRecord: <Kind extends RecordKind>(

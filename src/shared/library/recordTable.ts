@@ -16,7 +16,8 @@ export const RETAINED_TOMBSTONE_COUNT = 500;
 /** The stored records and their copy in memory, which changes only after the disk has. */
 export interface RecordTable {
   records: StoredRecords;
-  loadKind: (kind: RecordKind) => Promise<void>;
+  /** Resolves to the number of records that could not be read. */
+  loadKind: (kind: RecordKind) => Promise<number>;
   /** Resolves to false when a slice failed. Earlier slices stay written. */
   writeRecords: (
     changes: readonly StoredRecord[],
@@ -53,9 +54,11 @@ export function createRecordTable(storage: DocumentStorage): RecordTable {
     records,
 
     async loadKind(kind) {
-      await processInSlices(await storage.listKeys(getKeyPrefix(kind)), async (keys) =>
-        cacheRecords(await storage.readDocuments(keys, parseStoredRecord)),
+      const keys = await storage.listKeys(getKeyPrefix(kind));
+      await processInSlices(keys, async (slice) =>
+        cacheRecords(await storage.readDocuments(slice, parseStoredRecord)),
       );
+      return keys.filter((key) => !records.has(key)).length;
     },
 
     async writeRecords(changes, onProgress) {

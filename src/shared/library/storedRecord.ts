@@ -7,7 +7,7 @@ const SYNC_STATUSES = ['new', 'changed', 'synced'] as const;
 /** A record and its dirty mark. They share one storage value, so they cannot disagree. */
 export interface StoredRecord {
   record: LibraryRecord;
-  /** The server has no known version (`new`), another version (`changed`) or this one (`synced`). */
+  /** `new`: never sent. `changed`: the server may have another version. `synced`: it has this one. */
   syncStatus: (typeof SYNC_STATUSES)[number];
   /** Why the server refused this version. */
   rejection?: RejectionReason;
