@@ -1,0 +1,128 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { PremiumStore } from '@/features/premium';
+import type { DeviceStatusStore } from '@/shared/device/deviceStatus';
+import type { LibraryStore } from '@/shared/library/libraryStore';
+import type { StoredRecord, StoredRecords } from '@/shared/library/storedRecord';
+import type { Billing } from '@/shared/services/billing';
+import type { SettingsStore } from '@/shared/settings/settingsStore';
+import type { DocumentStorage } from '@/shared/storage/documentStorage';
+import { createTaskQueue } from '@/shared/storage/taskQueue';
+
+import { createCheckpointStore, EMPTY_CHECKPOINT } from './checkpointStore';
+import { isQueued, requeueRecords } from './mergeRules';
+import { createSessionCache } from './sessionCache';
+import { catchSyncError, type SyncError } from './syncError';
+import { syncRecords } from './syncRecords';
+import { createSyncScheduler } from './syncScheduler';
+import type { SyncState, SyncStore } from './syncStore';
+
+interface SyncDependencies {
+  syncUrl: string | null;
+  billing: Billing;
+  library: LibraryStore;
+  storage: DocumentStorage;
+  settings: SettingsStore;
+  premium: PremiumStore;
+  deviceStatus: DeviceStatusStore;
+}
+
+function listRejectedRecords(records: StoredRecords): StoredRecord[] {
+  return [...records.values()].filter(({ rejection }) => rejection);
+}
+
+export async function createSyncStore(dependencies: SyncDependencies): Promise<SyncStore> {
+  const { syncUrl, billing, library, storage, settings, premium, deviceStatus } = dependencies;
+  const checkpoint = await createCheckpointStore(storage);
+  const { runWithSession, closeSession } = createSessionCache(syncUrl, billing);
+  // Everything that calls the server or changes the checkpoint runs in this queue.
+  const enqueueTask = createTaskQueue();
+  const store = createStore<SyncState>(() => ({
+    isAvailable: syncUrl !== null,
+    isActive: false,
+    isSyncing: false,
+    failure: null,
+    queuedCount: 0,
+    rejectedRecords: [],
+    checkpoint: checkpoint.getState(),
+  }));
+  const { requestSync, requestAutomaticSync } = createSyncScheduler({
+    deviceStatus,
+    enqueueTask,
+    attemptSync,
+    canSync: () => store.getState().isActive,
+    hasQueuedRecords: () => store.getState().queuedCount > 0,
+  });
+
+  async function attemptSync(): Promise<SyncError | null> {
+    store.setState({ isSyncing: true });
+    const error = await catchSyncError(
+      runWithSession((session) => syncRecords(session, library, checkpoint)),
+    ).finally(() => store.setState({ isSyncing: false }));
+    store.setState({ failure: error && store.getState().isActive ? error.failure : null });
+    if (error?.failure === 'receiptRefused') void premium.refreshEntitlement();
+    return error;
+  }
+
+  /** The server may hold a record that was corrupt here, or that an older app had to skip. */
+  async function prepareFirstSync(): Promise<void> {
+    const { unreadableCount } = await library.loadResult;
+    if (unreadableCount === 0 && !checkpoint.getState().hasSkippedRecords) return;
+    await catchSyncError(checkpoint.updateCheckpoint({ cursor: null, hasSkippedRecords: false }));
+  }
+
+  async function forgetAccount(): Promise<void> {
+    await catchSyncError(checkpoint.updateCheckpoint(EMPTY_CHECKPOINT));
+  }
+
+  function updateIsActive(): void {
+    const isActive =
+      syncUrl !== null && premium.getState().isPremium && settings.getState().syncEnabled;
+    if (isActive === store.getState().isActive) return;
+    store.setState({ isActive, failure: null });
+    closeSession();
+    if (!isActive) return;
+    updateQueue();
+    requestAutomaticSync();
+  }
+
+  function updateQueue(): void {
+    const { isActive, isSyncing, failure } = store.getState();
+    if (!isActive) return;
+    const records = library.getStoredRecords();
+    const queuedCount = [...records.values()].filter(isQueued).length;
+    store.setState({ queuedCount, rejectedRecords: listRejectedRecords(records) });
+    // A running sync schedules its own follow-up, and an edit does not shorten a backoff.
+    if (queuedCount > 0 && !isSyncing && failure === null) requestAutomaticSync();
+  }
+
+  void enqueueTask(prepareFirstSync);
+  checkpoint.subscribe((state) => store.setState({ checkpoint: state }));
+  library.subscribe(updateQueue);
+  settings.subscribe(updateIsActive);
+  premium.subscribe(updateIsActive);
+  updateIsActive();
+
+  return {
+    ...store,
+
+    async syncNow() {
+      await library.updateStoredRecords((records) => requeueRecords(listRejectedRecords(records)));
+      await requestSync();
+    },
+
+    async mergeWithNewAccount() {
+      await enqueueTask(forgetAccount);
+      await requestSync();
+    },
+
+    deleteCloudData: () =>
+      enqueueTask(async () => {
+        const error = await catchSyncError(runWithSession((session) => session.deleteAccount()));
+        if (error) return false;
+        settings.updateSettings({ syncEnabled: false });
+        await forgetAccount();
+        return true;
+      }),
+  };
+}

@@ -1,0 +1,2 @@
+export { createSyncStore } from './createSyncStore';
+export { SyncContext, type SyncStore } from './syncStore';
