@@ -1,7 +1,9 @@
 import {
   BUILT_IN_KIT_IDS,
   DEFAULT_KIT_ID,
+  SOUND_ROLES,
   type BuiltInKitId,
+  type KitSounds,
   type SoundRef,
   type SoundRole,
 } from '@/shared/music/kits';
@@ -14,7 +16,7 @@ export interface BuiltInSound extends SoundRef {
   kitId: BuiltInKitId;
 }
 
-export type PlayableSounds = Record<SoundRole, BuiltInSound>;
+export type BuiltInSounds = Record<SoundRole, BuiltInSound>;
 
 export const KIT_RECIPES: Record<BuiltInKitId, Record<SoundRole, Recipe>> = {
   classic: { accent: acoustic.BELL, normal: acoustic.TICK, ghost: acoustic.LIGHT_TICK },
@@ -40,7 +42,7 @@ export function isKitLocked(kitId: string, isPremium: boolean): boolean {
   return !isPremium && !FREE_KIT_IDS.includes(kitId);
 }
 
-export function getBuiltInSounds(kitId: BuiltInKitId): PlayableSounds {
+export function getBuiltInSounds(kitId: BuiltInKitId): BuiltInSounds {
   return {
     accent: { kitId, role: 'accent' },
     normal: { kitId, role: 'normal' },
@@ -51,4 +53,22 @@ export function getBuiltInSounds(kitId: BuiltInKitId): PlayableSounds {
 /** A record from a newer version may name an unknown kit, which resolves to the default kit. */
 export function resolveSound({ kitId, role }: SoundRef): BuiltInSound {
   return { kitId: isBuiltInKitId(kitId) ? kitId : DEFAULT_KIT_ID, role };
+}
+
+/**
+ * Lists the roles whose sounds a custom kit may use as `role`. The ghost sound also plays the
+ * subdivisions, as little as 6 ms apart, where a longer sound would overlap itself and clip.
+ */
+export function listSourceRoles(role: SoundRole): SoundRole[] {
+  if (role === 'ghost') return [role];
+  return [role, ...SOUND_ROLES.filter((otherRole) => otherRole !== role)];
+}
+
+/** Replaces any sound of a synced or restored kit that the editor would not have offered. */
+export function resolveSounds({ accent, normal, ghost }: KitSounds): BuiltInSounds {
+  return {
+    accent: resolveSound(accent),
+    normal: resolveSound(normal),
+    ghost: resolveSound({ kitId: ghost.kitId, role: 'ghost' }),
+  };
 }

@@ -16,13 +16,13 @@ export const TICK = {
 
 /** The same tick, with the small bell that marks the first beat. */
 export const BELL: Recipe = {
-  durationMs: 190,
+  durationMs: 180,
   peak: 0.7,
   drive: 1.25,
   tones: [
     ...TICK.tones,
-    { hz: 2093, gain: 0.3, decayMs: 52 },
-    { hz: 5440, gain: 0.12, decayMs: 30 },
+    { hz: 2093, gain: 0.29, decayMs: 49 },
+    { hz: 5440, gain: 0.13, decayMs: 24 },
     { hz: 9630, gain: 0.06, decayMs: 12 },
   ],
   noises: TICK.noises,
@@ -105,14 +105,14 @@ export const SNARE: Recipe = {
 
 export const HI_HAT: Recipe = {
   durationMs: 50,
-  peak: 0.38,
+  peak: 0.37,
   drive: 1.7,
   tones: [
-    { hz: 6230, gain: 0.15, decayMs: 10 },
+    { hz: 6230, gain: 0.15, decayMs: 9 },
     { hz: 7910, gain: 0.15, decayMs: 9 },
     { hz: 10_340, gain: 0.12, decayMs: 8 },
   ],
-  noises: [{ hz: 8800, q: 1.4, gain: 1.5, decayMs: 8.5 }],
+  noises: [{ hz: 8800, q: 1.4, gain: 1.8, decayMs: 7.5 }],
 };
 
 export const COWBELL: Recipe = {
