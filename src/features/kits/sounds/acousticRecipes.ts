@@ -143,7 +143,7 @@ export const SHAKER: Recipe = {
   durationMs: 50,
   peak: 0.35,
   drive: 1.8,
-  noises: [{ hz: 5800, q: 1.8, gain: 2, attackMs: 3, decayMs: 7 }],
+  noises: [{ hz: 5800, q: 1.8, gain: 2.4, attackMs: 3, decayMs: 6 }],
 };
 
 /** A marimba bar, whose first overtone is two octaves up, under a felt mallet. */
