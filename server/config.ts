@@ -26,6 +26,9 @@ export interface ServerConfig {
   google: { packageName: string; serviceAccount: ServiceAccount };
 }
 
+/** A reverse proxy connects from a private address, and a client on the internet cannot. */
+export const DEFAULT_TRUSTED_PROXIES = 'loopback,linklocal,uniquelocal';
+
 const requiredString = string().required('${path} is not set');
 const integer = number().typeError('${path} must be an integer').integer();
 
@@ -36,8 +39,7 @@ const settingsSchema = object({
   }),
   HOST: string().default('0.0.0.0'),
   PORT: integer.min(0).max(65_535).default(8787),
-  // A reverse proxy connects from a private address, and a client on the internet cannot.
-  TRUSTED_PROXIES: string().default('loopback,linklocal,uniquelocal'),
+  TRUSTED_PROXIES: string().default(DEFAULT_TRUSTED_PROXIES),
   TOKEN_SECRET: requiredString.min(32),
   PRODUCT_ID: requiredString,
   APPLE_BUNDLE_ID: requiredString,

@@ -6,6 +6,17 @@ import { MAX_BODY_BYTES } from '../limits';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** Closing waits for every connection, and one that was busy would otherwise be kept alive. */
+function disableKeepAliveOnClose(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('connection', 'close');
+  });
+}
+
 /** Creates a Fastify instance with strict parsing and the API's error format, but no routes. */
 export function createHttpServer(
   options: Pick<FastifyServerOptions, 'logger' | 'trustProxy'>,
@@ -30,5 +41,6 @@ export function createHttpServer(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  disableKeepAliveOnClose(app);
   return app;
 }

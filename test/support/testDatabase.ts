@@ -7,6 +7,9 @@ const ADMIN_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/postgre
 export interface TestDatabase {
   url: string;
   runSql: (sql: string, values?: unknown[]) => Promise<QueryResultRow[]>;
+  /** Simulates an outage of this database: ends its connections and refuses new ones. */
+  refuseConnections: () => Promise<void>;
+  allowConnections: () => Promise<void>;
   drop: () => Promise<void>;
 }
 
@@ -35,6 +38,15 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return {
     url: url.href,
     runSql: (sql, values) => runSql(url.href, sql, values),
+    async refuseConnections() {
+      await runSql(ADMIN_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      const sql = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+                   WHERE datname = $1 AND usename = current_user`;
+      await runSql(ADMIN_URL, sql, [name]);
+    },
+    async allowConnections() {
+      await runSql(ADMIN_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+    },
     async drop() {
       await runSql(ADMIN_URL, `DROP DATABASE ${name} WITH (FORCE)`);
     },
