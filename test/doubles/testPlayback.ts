@@ -4,6 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { startHeartbeat } from '@/features/playback/audio/heartbeat';
 import { createPlaybackStore } from '@/features/playback/createPlaybackStore';
 import type { PlaybackServices } from '@/features/playback/playbackServices';
+import type { ClickSettings } from '@/shared/music/clickSettings';
+import type { PracticeConfig } from '@/shared/music/practiceConfig';
 import type { Notice } from '@/shared/notices/noticeStore';
 import { createDocumentStorage } from '@/shared/storage/documentStorage';
 
@@ -46,4 +48,17 @@ export async function createTestPlayback(overrides: Partial<PlaybackServices> = 
     ...overrides,
   });
   return { ...doubles, playback, context, notices, errors };
+}
+
+/** Starts playback and advances the audio clock to just before the first click. */
+export async function startTestPlayback(
+  click: Partial<ClickSettings> = {},
+  practice: Partial<PracticeConfig> = {},
+) {
+  const testPlayback = await createTestPlayback();
+  testPlayback.playback.updateClick(click);
+  testPlayback.playback.updatePractice(practice);
+  await testPlayback.playback.startPlayback();
+  testPlayback.context.advanceTime(0.15);
+  return testPlayback;
 }

@@ -21,10 +21,15 @@ type Progress = Pick<
 >;
 
 function getTrainerAt(beat: PlannedBeat, timeSec: number): TrainerRun | null {
-  const { trainer } = beat.program;
+  const { trainer, click } = beat.program;
   if (!trainer || isCountInBar(beat.barNumber)) return trainer;
   const timeInBarSec = beat.beatIndex * beat.anchor.beatDurationSec + timeSec - beat.startSec;
-  return { ...trainer, elapsedSec: trainer.elapsedSec + timeInBarSec };
+  const isBarComplete = beat.beatIndex === click.beatsPerBar - 1 && timeSec >= getBeatEndSec(beat);
+  return {
+    config: trainer.config,
+    elapsedSec: trainer.elapsedSec + timeInBarSec,
+    completedBarCount: trainer.completedBarCount + (isBarComplete ? 1 : 0),
+  };
 }
 
 /** Derives the state that follows the audio clock. */

@@ -112,7 +112,8 @@ export function startPlaybackRun(
     stopRun() {
       const timeSec = context.currentTime;
       isStopped = true;
-      clickSources.cancelAll();
+      // After an automatic stop nothing is queued, and the last click may decay.
+      if (!timeline.hasEndedAt(timeSec)) clickSources.cancelAll();
       stopHeartbeat();
       clearTimeout(beatTimer);
       const beat = timeline.findBeatAt(timeSec);

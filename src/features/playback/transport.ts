@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createAudioOutput } from './audio/audioOutput';
+import { createAudioOutput, RUNNING_LEAD_SEC } from './audio/audioOutput';
 import { createProgram } from './createProgram';
 import { getFirstBarNumber } from './plan/practiceRules';
 import { getProgress, hasVisibleChange, type EngineState, type Playhead } from './playbackProgress';
@@ -68,10 +68,11 @@ export function createTransport(
     const state = endRun();
     const startRequestId = requestId;
     const counters = { barNumber: Math.max(0, getFirstBarNumber(state.practice)), elapsedSec: 0 };
-    store.setState({ ...state, ...(audition ? null : counters), status: 'starting', audition });
     try {
+      store.setState({ ...state, ...(audition ? null : counters), status: 'starting', audition });
       const output = await audioOutput.openOutput();
       if (requestId !== startRequestId) return;
+      output.previewSources.cancelAll();
       dropSeed = Math.floor(Math.random() * 2 ** 32);
       const program = createProgram(
         services,
@@ -105,7 +106,9 @@ export function createTransport(
   async function playPreview(notes: readonly PreviewNote[]): Promise<void> {
     let busySec = 0;
     try {
-      const output = run?.output ?? (await audioOutput.openOutput());
+      const output = run
+        ? { ...run.output, leadSec: RUNNING_LEAD_SEC }
+        : await audioOutput.openOutput();
       busySec = schedulePreview(services, output, notes);
     } catch (error) {
       reportStartFailure(error);

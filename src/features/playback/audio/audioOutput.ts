@@ -3,7 +3,7 @@ import type { AudioContext } from 'react-native-audio-api';
 import { createSourcePool, type SourcePool } from './sourcePool';
 import type { PlaybackServices } from '../playbackServices';
 
-const RUNNING_LEAD_SEC = 0.04;
+export const RUNNING_LEAD_SEC = 0.04;
 /** A Bluetooth link that has just resumed cuts off a sound that starts sooner. */
 const RESUMED_LEAD_SEC = 0.15;
 const IDLE_TIMEOUT_SEC = 5;
@@ -66,7 +66,8 @@ export function createAudioOutput(services: PlaybackServices): AudioOutput {
 
   async function deactivateOutput(): Promise<void> {
     await graph?.context.suspend().catch(reportError);
-    // An unfinished preview would otherwise continue when the context next resumes.
+    // An unfinished sound would otherwise continue when the context next resumes.
+    graph?.clickSources.cancelAll();
     graph?.previewSources.cancelAll();
     await audioSession.deactivateSession();
   }

@@ -18,8 +18,8 @@ const MIN_HORIZON_SEC = 0.4;
 const MAX_HORIZON_SEC = 4;
 /** The render budget allows 450 sources. The rest are left for the heartbeat and previews. */
 const MAX_SOURCE_COUNT = 430;
-/** Keeps one call's commands within the native engine's queue. */
-const MAX_NEW_SOURCES_PER_TICK = 100;
+/** The native engine queues 1,023 commands between renders. A new source takes six of them. */
+const MAX_NEW_SOURCES_PER_RENDER = 60;
 
 /** Hands the timeline's clicks to the audio engine ahead of time. It has no clock of its own. */
 export interface Scheduler {
@@ -37,18 +37,18 @@ export function startScheduler(
   let deferredProgram: Program | null = null;
   let lastEditSec = -Infinity;
   let lastReplanSec = -Infinity;
+  let lastFillSec = -Infinity;
   let burstEndSec = -Infinity;
+  let sourceBudget = 0;
 
-  /** Schedules at most `maxCount` clicks up to `untilSec`, and returns their count. */
-  function scheduleClicks(untilSec: number, maxCount: number): number {
+  function scheduleClicks(untilSec: number, maxCount: number): void {
     timeline.extendTo(untilSec);
-    let count = 0;
-    for (; count < maxCount; count += 1) {
+    for (let count = 0; count < maxCount; count += 1) {
       const click = timeline.dequeueClick(untilSec);
-      if (!click) break;
+      if (!click) return;
       sourcePool.scheduleClick(click);
+      sourceBudget -= 1;
     }
-    return count;
   }
 
   /** A burst shortens the horizon, because its next edit cancels whatever is queued. */
@@ -58,14 +58,17 @@ export function startScheduler(
   }
 
   function fillHorizon(nowSec: number): void {
-    let budget = Math.min(MAX_NEW_SOURCES_PER_TICK, MAX_SOURCE_COUNT - sourcePool.countSources());
+    // Heartbeats queued during a stall arrive with no render between them, and share one budget.
+    if (nowSec > lastFillSec) sourceBudget = MAX_NEW_SOURCES_PER_RENDER;
+    lastFillSec = nowSec;
+    sourceBudget = Math.min(sourceBudget, MAX_SOURCE_COUNT - sourcePool.countSources());
+
     // The minimum horizon ignores the budget, so cancelled sources never cause a gap.
-    budget -= scheduleClicks(nowSec + MIN_HORIZON_SEC, Infinity);
-    budget -= scheduleClicks(nowSec + getHorizonSec(nowSec), budget);
+    scheduleClicks(nowSec + MIN_HORIZON_SEC, Infinity);
+    scheduleClicks(nowSec + getHorizonSec(nowSec), sourceBudget);
     if (nowSec < burstEndSec) {
       const missingCount = MIN_PENDING_CLICK_COUNT - sourcePool.countPendingClicks();
-      if (missingCount > 0)
-        scheduleClicks(nowSec + MAX_HORIZON_SEC, Math.min(budget, missingCount));
+      scheduleClicks(nowSec + MAX_HORIZON_SEC, Math.min(sourceBudget, missingCount));
     }
   }
 
