@@ -5,7 +5,7 @@ import { getRoleGain } from './previewNotes';
 import { loadSamples } from './sounds/loadSamples';
 import { getPeak } from './sounds/synthesizeSound';
 
-export const WAVEFORM_PEAK_COUNT = 15;
+const WAVEFORM_PEAK_COUNT = 15;
 /** An outline needs no treble, and a low rate keeps a list of every sound quick to open. */
 const WAVEFORM_SAMPLE_RATE = 8000;
 

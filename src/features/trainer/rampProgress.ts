@@ -21,8 +21,11 @@ export interface RampProgress {
   currentPoint: RampPoint;
   /** From 0 to 1. */
   fraction: number;
-  /** Whole seconds, rounded up, so it is 0 only at the target. */
   remainingSec: number;
+}
+
+export function hasTempoChange({ startBpm, targetBpm }: TrainerConfig): boolean {
+  return startBpm !== targetBpm;
 }
 
 /** Counts bars, because `elapsedSec` includes bars cut short by a pause or played in another meter. */
@@ -47,7 +50,7 @@ export function getRampProgress(
   return {
     currentPoint: { timeSec, bpm: getRampBpm(config, position) },
     fraction: timeSec / durationSec,
-    remainingSec: Math.ceil(durationSec - timeSec),
+    remainingSec: durationSec - timeSec,
   };
 }
 

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { useTheme } from '@/shared/theme/theme';
+import type { ColorName } from '@/shared/theme/tokens';
+
+export const WAVEFORM_WIDTH = 52;
+const HEIGHT = 40;
+const LINE_WIDTH = 2;
+
+interface WaveformProps {
+  /** Levels from 0 to 1. */
+  peaks: readonly number[];
+  color: ColorName;
+}
+
+export function Waveform({ peaks, color }: WaveformProps): ReactNode {
+  const { colors } = useTheme();
+  const lineSpacing = WAVEFORM_WIDTH / peaks.length;
+  const path = peaks
+    .map(
+      (peak, index) =>
+        `M${(index + 0.5) * lineSpacing} ${((1 - peak) * HEIGHT) / 2}v${peak * HEIGHT}`,
+    )
+    .join('');
+  return (
+    <Svg aria-hidden width={WAVEFORM_WIDTH} height={HEIGHT}>
+      <Path d={path} stroke={colors[color]} strokeWidth={LINE_WIDTH} strokeLinecap="round" />
+    </Svg>
+  );
+}
