@@ -1,0 +1,29 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildRecords } from './drafts';
+import { EMPTY_VIEW } from './libraryView';
+import { getRecordKey } from './storedRecord';
+
+const JANUARY = '2027-01-01T00:00:00.000Z';
+const FEBRUARY = '2027-02-01T00:00:00.000Z';
+const NOW = '2027-03-01T00:00:00.000Z';
+const APRIL = '2027-04-01T00:00:00.000Z';
+const GIG = { kind: 'setlist', id: 'gig', name: 'Gig', order: 1, deleted: false };
+
+describe('a draft from a backup', () => {
+  it.each([
+    ['keeps its stamp on a device that has never synced', [], FEBRUARY, FEBRUARY],
+    ['keeps its stamp over an older version', [{ updatedAt: JANUARY }], FEBRUARY, FEBRUARY],
+    ['beats a later tombstone', [{ updatedAt: FEBRUARY, deleted: true }], JANUARY, NOW],
+    ['beats a tombstone that a synced device has pruned', [{ id: 'other' }], JANUARY, NOW],
+    ['does not keep a stamp from the future', [], APRIL, NOW],
+  ])('%s', async (_name, syncedFields, backupUpdatedAt, expectedStamp) => {
+    const syncedRecords = syncedFields.map((fields) => ({ ...GIG, ...fields }));
+    const records = new Map(
+      syncedRecords.map((record) => [getRecordKey(record), { record, syncStatus: 'synced' }]),
+    );
+    expect(
+      await buildRecords([{ ...GIG, backupUpdatedAt }], records, EMPTY_VIEW, Date.parse(NOW)),
+    ).toStrictEqual([{ ...GIG, updatedAt: expectedStamp }]);
+  });
+});
