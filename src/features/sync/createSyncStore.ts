@@ -46,7 +46,7 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
     rejectedRecords: [],
     checkpoint: checkpoint.getState(),
   }));
-  const { requestSync, requestAutomaticSync } = createSyncScheduler({
+  const scheduler = createSyncScheduler({
     deviceStatus,
     enqueueTask,
     attemptSync,
@@ -83,17 +83,15 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
     closeSession();
     if (!isActive) return;
     updateQueue();
-    requestAutomaticSync();
+    scheduler.requestAutomaticSync();
   }
 
   function updateQueue(): void {
-    const { isActive, isSyncing, failure } = store.getState();
-    if (!isActive) return;
+    if (!store.getState().isActive) return;
     const records = library.getStoredRecords();
     const queuedCount = [...records.values()].filter(isQueued).length;
     store.setState({ queuedCount, rejectedRecords: listRejectedRecords(records) });
-    // A running sync schedules its own follow-up, and an edit does not shorten a backoff.
-    if (queuedCount > 0 && !isSyncing && failure === null) requestAutomaticSync();
+    if (queuedCount > 0) scheduler.requestSyncAfterEdit();
   }
 
   void enqueueTask(prepareFirstSync);
@@ -108,12 +106,12 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
 
     async syncNow() {
       await library.updateStoredRecords((records) => requeueRecords(listRejectedRecords(records)));
-      await requestSync();
+      await scheduler.requestSync();
     },
 
     async mergeWithNewAccount() {
       await enqueueTask(forgetAccount);
-      await requestSync();
+      await scheduler.requestSync();
     },
 
     deleteCloudData: () =>

@@ -21,6 +21,8 @@ interface SyncScheduler {
   requestSync: () => Promise<void>;
   /** The same, but only online and in the foreground. */
   requestAutomaticSync: () => void;
+  /** Requests an automatic sync, unless a running sync or a retry will send the edit. */
+  requestSyncAfterEdit: () => void;
 }
 
 function allowsAutomaticSync({ isForeground, isOnline }: DeviceStatus): boolean {
@@ -33,7 +35,7 @@ export function createSyncScheduler(options: SchedulerOptions): SyncScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let queuedSync: Promise<void> | null = null;
   let failureCount = 0;
-  let isRateLimited = false;
+  let phase: 'idle' | 'syncing' | 'backoff' | 'rateLimited' = 'idle';
 
   function getNextDelayMs(error: SyncError | null): number | null {
     if (!error) return hasQueuedRecords() ? FOLLOW_UP_DELAY_MS : POLL_INTERVAL_MS;
@@ -43,17 +45,19 @@ export function createSyncScheduler(options: SchedulerOptions): SyncScheduler {
 
   async function runSync(): Promise<void> {
     queuedSync = null;
-    if (isRateLimited || !canSync()) return;
+    if (phase === 'rateLimited' || !canSync()) return;
     clearTimeout(timer);
 
+    phase = 'syncing';
     const error = await attemptSync();
+    phase = 'idle';
     failureCount = error ? failureCount + 1 : 0;
     const delayMs = getNextDelayMs(error);
     if (delayMs === null) return;
 
-    isRateLimited = error !== null && error.retryAfterMs > 0;
+    if (error) phase = error.retryAfterMs > 0 ? 'rateLimited' : 'backoff';
     timer = setTimeout(() => {
-      isRateLimited = false;
+      phase = 'idle';
       requestAutomaticSync();
     }, delayMs);
   }
@@ -67,9 +71,13 @@ export function createSyncScheduler(options: SchedulerOptions): SyncScheduler {
     if (allowsAutomaticSync(deviceStatus.getState())) void requestSync();
   }
 
+  function requestSyncAfterEdit(): void {
+    if (phase === 'idle') requestAutomaticSync();
+  }
+
   deviceStatus.subscribe((_status, previous) => {
     if (!allowsAutomaticSync(previous)) requestAutomaticSync();
   });
 
-  return { requestSync, requestAutomaticSync };
+  return { requestSync, requestAutomaticSync, requestSyncAfterEdit };
 }
