@@ -35,28 +35,30 @@ export function SegmentedControl<Value>({
   // With the gaps, one more option of this width does not fit in a row.
   const minWidth = `${100 / (columnCount + 1)}%` as const;
 
+  function renderOption(option: SegmentOption<Value>): ReactNode {
+    const isSelected = option.value === value;
+    const color = isSelected ? 'onBrass' : 'text';
+    return (
+      <Touchable
+        key={option.label}
+        role="radio"
+        aria-label={option.label}
+        aria-checked={isSelected}
+        onPress={() => onChange(option.value)}
+        style={[styles.option, { minWidth }, isSelected && styles.selected]}
+      >
+        {option.renderContent?.(color) ?? (
+          <Text variant="bodyStrong" color={color} align="center" tabular style={styles.label}>
+            {option.label}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'onBrass' : 'text';
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.option, { minWidth }, isSelected && styles.selected]}
-          >
-            {option.renderContent?.(color) ?? (
-              <Text variant="bodyStrong" color={color} align="center" tabular style={styles.label}>
-                {option.label}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
+      {options.map(renderOption)}
     </View>
   );
 }

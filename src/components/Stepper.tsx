@@ -31,7 +31,9 @@ interface StepperProps {
   editable?: boolean;
   /** A message from the form. The stepper reports its own range. */
   error?: string;
-  /** Receives only valid values. It is called while typing, so that Save never misses an edit. */
+  /** By default every keystroke is reported, so that Save never misses an edit. */
+  commitsWhileTyping?: boolean;
+  /** Receives only valid values. */
   onChange: (value: number) => void;
 }
 
@@ -48,6 +50,7 @@ export function Stepper({
   step = 1,
   fractionDigits = 0,
   editable = true,
+  commitsWhileTyping = true,
   error,
   onChange,
 }: StepperProps): ReactNode {
@@ -73,12 +76,15 @@ export function Stepper({
     setDraft({ text, initialValue });
     // A value below the range may still be incomplete, so it is reported on blur.
     setShowsRange(!entry.isValid && entry.value === max);
-    if (entry.value !== value) onChange(entry.value);
+    if (commitsWhileTyping && entry.value !== value) onChange(entry.value);
   }
 
   function finishDraft(): void {
-    if (draft) setShowsRange(!readNumberEntry(draft.text, rules, value).isValid);
+    if (!draft) return;
+    const entry = readNumberEntry(draft.text, rules, draft.initialValue);
     setDraft(null);
+    setShowsRange(!entry.isValid);
+    if (entry.value !== value) onChange(entry.value);
   }
 
   return (

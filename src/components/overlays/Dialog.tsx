@@ -39,8 +39,10 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // People tap outside a form to hide the keyboard, which must not discard what they typed.
+  const onBackdropPress = children ? () => Keyboard.dismiss() : onCancel;
   return (
-    <Overlay label={title} onDismiss={onCancel}>
+    <Overlay label={title} onDismiss={onCancel} onBackdropPress={onBackdropPress}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

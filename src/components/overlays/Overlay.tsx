@@ -12,6 +12,8 @@ interface OverlayProps {
   /** The accessible name. */
   label: string;
   onDismiss: () => void;
+  /** Defaults to `onDismiss`. */
+  onBackdropPress?: () => void;
 }
 
 /**
@@ -21,6 +23,7 @@ interface OverlayProps {
 export function Overlay({
   label,
   onDismiss,
+  onBackdropPress = onDismiss,
   children,
 }: PropsWithChildren<OverlayProps>): ReactNode {
   const styles = useStyles();
@@ -46,7 +49,7 @@ export function Overlay({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => onDismiss()}
+          onPress={() => onBackdropPress()}
           style={StyleSheet.absoluteFill}
         />
         {children}

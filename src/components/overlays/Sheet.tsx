@@ -20,11 +20,18 @@ const ANIMATION_CONFIG = { duration: 200 };
 
 interface SheetProps {
   title: string;
+  /** A line under the title that stays in view while the content scrolls. */
+  status?: string;
   onClose: () => void;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. Text fields belong in a `Dialog`. */
-export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactNode {
+export function Sheet({
+  title,
+  status,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,9 +57,16 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
           <BottomSheetScrollView stickyHeaderIndices={[0]}>
             <View>
               <View style={styles.header}>
-                <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                  {title}
-                </Text>
+                <View style={styles.titles}>
+                  <Text role="heading" variant="heading" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {status !== undefined && (
+                    <Text variant="label" color="brassText" maxScale={1.3}>
+                      {status}
+                    </Text>
+                  )}
+                </View>
                 <IconButton icon={X} label={t('common.close')} onPress={() => onClose()} />
               </View>
             </View>
@@ -98,12 +112,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: SPACING.edge,
     paddingRight: SPACING.sm,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1 },
+  // Reserves the status line, so that nothing moves when it appears.
+  titles: { flex: 1, minHeight: 56, paddingTop: 7 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.edge },
 }));

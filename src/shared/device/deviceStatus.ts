@@ -3,6 +3,7 @@ import { createStoreContext, type ReadonlyStore } from '../store/createStoreCont
 export interface DeviceStatus {
   isForeground: boolean;
   isOnline: boolean;
+  prefersReducedMotion: boolean;
 }
 
 export type DeviceStatusStore = ReadonlyStore<DeviceStatus>;

@@ -3,17 +3,23 @@ import { clampBpm } from './tempo';
 const MAX_INTERVAL_COUNT = 4;
 const TAP_TIMEOUT_MS = 2000;
 
-/** Appends a tap to the recent taps, or starts a new series after the timeout. */
-export function appendTap(tapTimesMs: readonly number[], tapTimeMs: number): number[] {
-  const previousTimeMs = tapTimesMs.at(-1) ?? tapTimeMs;
-  if (tapTimeMs - previousTimeMs > TAP_TIMEOUT_MS) return [tapTimeMs];
-  return [...tapTimesMs.slice(-MAX_INTERVAL_COUNT), tapTimeMs];
-}
+/**
+ * Returns a function that takes each tap's timestamp and gives the tempo of the mean of the last
+ * four intervals. It gives null for the first tap of a series.
+ */
+export function createTapTempo(): (tapTimeMs: number) => number | null {
+  let previousTapMs = -Infinity;
+  let intervalsMs: number[] = [];
 
-/** Returns the tempo of the mean interval between the taps, or null before the second tap. */
-export function calculateTapBpm(tapTimesMs: readonly number[]): number | null {
-  const intervalCount = tapTimesMs.length - 1;
-  if (intervalCount < 1) return null;
-  const meanIntervalMs = (Math.max(...tapTimesMs) - Math.min(...tapTimesMs)) / intervalCount;
-  return clampBpm(60_000 / meanIntervalMs);
+  return (tapTimeMs) => {
+    const intervalMs = tapTimeMs - previousTapMs;
+    previousTapMs = tapTimeMs;
+    if (intervalMs > TAP_TIMEOUT_MS) {
+      intervalsMs = [];
+      return null;
+    }
+    intervalsMs = [...intervalsMs, intervalMs].slice(-MAX_INTERVAL_COUNT);
+    const totalMs = intervalsMs.reduce((sum, value) => sum + value);
+    return clampBpm((60_000 * intervalsMs.length) / totalMs);
+  };
 }
