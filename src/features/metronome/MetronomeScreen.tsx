@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AccentRow } from '@/components/music/AccentRow';
+import { PlayButton } from '@/components/music/PlayButton';
+import { TapButton } from '@/components/music/TapButton';
+import { useBeatPulse } from '@/components/music/useBeatPulse';
+import { useWindowLayout } from '@/components/useWindowLayout';
+import { usePlayback, usePlaybackState } from '@/features/playback';
+import { PracticeStatus } from '@/features/practice';
+import { AdBanner } from '@/features/premium';
+import { TrainerStatus } from '@/features/trainer';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/shared/theme/tokens';
+
+import { BeatDisplay } from './display/BeatDisplay';
+import { HomeHeader } from './HomeHeader';
+import { useKeyboardShortcuts } from './keys/useKeyboardShortcuts';
+import { NavigationRow } from './NavigationRow';
+import { TimeFeelSummary } from './TimeFeelSummary';
+
+const MAX_TWO_PANE_WIDTH = 1160;
+
+export function MetronomeScreen(): ReactNode {
+  const { updateClick, togglePlayback, subscribeToBeats } = usePlayback();
+  const accents = usePlaybackState((state) => state.click.accents);
+  const isPlaying = usePlaybackState((state) => state.status !== 'stopped');
+  const { isShort, hasTwoPanes } = useWindowLayout();
+  const pulse = useBeatPulse(subscribeToBeats);
+  useKeyboardShortcuts();
+  const gap = isShort ? 6 : SPACING.md;
+
+  return (
+    <>
+      <View
+        style={[styles.panes, { maxWidth: hasTwoPanes ? MAX_TWO_PANE_WIDTH : MAX_CONTENT_WIDTH }]}
+      >
+        {hasTwoPanes && (
+          <View style={styles.displayPane}>
+            <BeatDisplay pulse={pulse} />
+          </View>
+        )}
+        <View style={[styles.controlPane, { gap }]}>
+          <HomeHeader isSingleRow={hasTwoPanes && isShort} />
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={hasTwoPanes && styles.fittedScroll}
+            contentContainerStyle={[styles.scrollContent, { gap }]}
+          >
+            {!hasTwoPanes && <BeatDisplay pulse={pulse} />}
+            <View>
+              <View style={styles.statuses}>
+                <TrainerStatus />
+                <PracticeStatus />
+              </View>
+              <AccentRow
+                accents={accents}
+                pulse={pulse}
+                onChange={(newAccents) => updateClick({ accents: newAccents })}
+              />
+            </View>
+            <TimeFeelSummary />
+          </ScrollView>
+          <View style={styles.transport}>
+            <TapButton
+              size="large"
+              onChange={(bpm) => updateClick({ bpm })}
+              style={styles.tapButton}
+            />
+            <PlayButton isPlaying={isPlaying} onPress={togglePlayback} style={styles.playButton} />
+          </View>
+          <NavigationRow />
+        </View>
+      </View>
+      <AdBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.edge,
+    paddingVertical: SPACING.xs,
+  },
+  displayPane: { width: '45%', paddingVertical: SPACING.sm },
+  controlPane: { flex: 1, justifyContent: 'center' },
+  fittedScroll: { flexGrow: 0 },
+  scrollContent: { flexGrow: 1 },
+  statuses: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
+  transport: { flexDirection: 'row', gap: SPACING.sm },
+  tapButton: { minWidth: '35%' },
+  playButton: { flex: 1 },
+});

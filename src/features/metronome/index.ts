@@ -1,0 +1,3 @@
+export { MetronomeScreen } from './MetronomeScreen';
+export { StageScreen } from './stage/StageScreen';
+export { TransportBar } from './TransportBar';

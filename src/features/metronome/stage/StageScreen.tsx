@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BpmText } from '@/components/music/BpmText';
+import { Text } from '@/components/Text';
+import { useWindowLayout } from '@/components/useWindowLayout';
+import { usePlaybackState } from '@/features/playback';
+import { useSongPosition } from '@/features/setlists';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { formatTimeSignature } from '@/shared/music/meter';
+import { findTempoMarking } from '@/shared/music/tempoMarkings';
+import { SPACING } from '@/shared/theme/tokens';
+
+import { BeatBars } from './BeatBars';
+import { StageControls } from './StageControls';
+import { StageHeader } from './StageHeader';
+import { useKeyboardShortcuts } from '../keys/useKeyboardShortcuts';
+
+/** Sizes are given for a phone of these dimensions, and scale with the window. */
+const REFERENCE_SHORT_SIDE = 390;
+const REFERENCE_LONG_SIDE = 780;
+
+/** The song, the tempo and the beat, readable from a distance, with nothing that edits. */
+export function StageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatBpm } = useFormat();
+  const { width, height } = useWindowDimensions();
+  const { hasTwoPanes } = useWindowLayout();
+  const click = usePlaybackState((state) => state.click);
+  const isChangePending = usePlaybackState((state) => state.outgoingClick !== null);
+  const song = useSongPosition();
+  useKeyboardShortcuts();
+  const scale = Math.min(
+    Math.min(width, height) / REFERENCE_SHORT_SIDE,
+    Math.max(width, height) / REFERENCE_LONG_SIDE,
+  );
+
+  function getSubtitle(): string {
+    if (isChangePending) return t('metronome.pendingChange');
+    if (!song) return formatTimeSignature(click);
+    if (!song.next) return t('stage.lastSong');
+    return t('stage.next', { name: song.next.name, bpm: formatBpm(song.next.bpm) });
+  }
+
+  return (
+    <View style={[styles.screen, { gap: SPACING.md * scale }]}>
+      <StageHeader />
+      <View style={[styles.main, hasTwoPanes && styles.mainRow]}>
+        <View style={hasTwoPanes && styles.titlesInRow}>
+          <Text role="heading" variant="display" size={48 * scale} numberOfLines={2}>
+            {song?.preset.name ?? findTempoMarking(click.bpm).name}
+          </Text>
+          <Text
+            size={20 * scale}
+            color={isChangePending ? 'brassText' : 'muted'}
+            maxScale={1.2}
+            numberOfLines={2}
+          >
+            {getSubtitle()}
+          </Text>
+        </View>
+        <BpmText bpm={click.bpm} size={(hasTwoPanes ? 128 : 156) * scale} />
+      </View>
+      <BeatBars height={(hasTwoPanes ? 44 : 112) * scale} />
+      <StageControls height={(hasTwoPanes ? 80 : 96) * scale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    paddingHorizontal: SPACING.edge,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+  main: { flex: 1, justifyContent: 'space-evenly' },
+  mainRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  titlesInRow: { flex: 1 },
+});
