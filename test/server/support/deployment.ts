@@ -1,4 +1,6 @@
 import { execSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 
 import { spawnServer, type ServerProcess } from './serverProcess';
 import { createServerSettings } from './serverSettings';
@@ -16,8 +18,10 @@ export interface Deployment {
 }
 
 export async function createDeployment(): Promise<Deployment> {
-  execSync('npm run build:server', { stdio: 'pipe' });
   const database = await createTestDatabase();
+  // Test files run in parallel, so each deployment has its own build.
+  const buildDirectory = `dist/server-${randomUUID()}`;
+  execSync(`npm run build:server -- --outdir=${buildDirectory}`, { stdio: 'pipe' });
   const { env, removeFiles } = createServerSettings(database.url);
   const tokens = await createSessionTokens(env.TOKEN_SECRET, Date.now);
   const servers: ServerProcess[] = [];
@@ -26,7 +30,7 @@ export async function createDeployment(): Promise<Deployment> {
     database,
     tokenSecret: env.TOKEN_SECRET,
     async startServer(envOverrides) {
-      const server = await spawnServer(['dist/server/main.mjs'], { ...env, ...envOverrides });
+      const server = await spawnServer([`${buildDirectory}/main.mjs`], { ...env, ...envOverrides });
       servers.push(server);
       return server;
     },
@@ -40,6 +44,7 @@ export async function createDeployment(): Promise<Deployment> {
       await Promise.all(servers.map((server) => server.stop('SIGKILL')));
       await database.drop();
       removeFiles();
+      rmSync(buildDirectory, { recursive: true });
     },
   };
 }
