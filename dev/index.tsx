@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { App } from '@/App';
 import type { AppServices } from '@/shared/services/appServices';
@@ -20,6 +20,9 @@ standInStore.setState(({ account, syncPort }) => ({
   account: options.account ?? account,
   syncPort: options.syncPort ?? syncPort,
 }));
+if (options.isPremium) {
+  standInStore.setState({ isStoreOffline: false, nextPurchaseOutcome: 'purchased' });
+}
 
 const storage = createDocumentStorage(AsyncStorage, noOpDiagnostics.reportError);
 const syncUrl = `http://${options.devHost}:${standInStore.getState().syncPort}`;
@@ -33,7 +36,7 @@ const services: AppServices = {
   subscribeToInterruptions,
 };
 
-function DevApp(): ReactElement | null {
+function DevApp(): ReactNode {
   const [isPrepared, setIsPrepared] = useState(false);
 
   useEffect(() => {
@@ -44,7 +47,7 @@ function DevApp(): ReactElement | null {
   return (
     <>
       <App services={services} />
-      <DevPanel hasTab={options.showsPanel} storage={storage} syncUrl={syncUrl} />
+      <DevPanel hasTab={options.hasPanel} storage={storage} syncUrl={syncUrl} />
     </>
   );
 }

@@ -6,9 +6,9 @@ import type { LaunchOptions } from './prepareInstall';
 export function consumeLaunchOptions(): LaunchOptions {
   return {
     devHost: new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname,
-    grantsPremium: false,
-    seedsSample: false,
-    showsPanel: false,
+    isPremium: false,
+    hasSample: false,
+    hasPanel: false,
     account: null,
     syncPort: null,
   };

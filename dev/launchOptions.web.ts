@@ -15,9 +15,9 @@ export function consumeLaunchOptions(): LaunchOptions {
   if (consumeParameter('panel') !== null) sessionStorage.setItem(PANEL_SESSION_KEY, 'true');
   const options: LaunchOptions = {
     devHost: url.hostname,
-    grantsPremium: consumeParameter('tier') === 'premium',
-    seedsSample: consumeParameter('sample') !== null,
-    showsPanel: sessionStorage.getItem(PANEL_SESSION_KEY) !== null,
+    isPremium: consumeParameter('tier') === 'premium',
+    hasSample: consumeParameter('sample') !== null,
+    hasPanel: sessionStorage.getItem(PANEL_SESSION_KEY) !== null,
     account: consumeParameter('account') || null,
     syncPort: Number(consumeParameter('syncPort')) || null,
   };

@@ -5,17 +5,15 @@ import type { Billing } from '@/shared/services/billing';
 import type { DocumentStorage } from '@/shared/storage/documentStorage';
 
 import { SAMPLE_LIBRARY } from './sampleLibrary';
-import { setOrderStatus } from './standIns/standInState';
-import { standInStore } from './standIns/standInStore';
 
 const SAMPLE_SEEDED_KEY = 'dev:sampleSeeded';
 
 export interface LaunchOptions {
   /** The host that serves the app, and so also the dev sync server. */
   devHost: string;
-  grantsPremium: boolean;
-  seedsSample: boolean;
-  showsPanel: boolean;
+  isPremium: boolean;
+  hasSample: boolean;
+  hasPanel: boolean;
   /** Null keeps the value of the previous launch. */
   account: string | null;
   /** Null keeps the value of the previous launch. */
@@ -24,9 +22,8 @@ export interface LaunchOptions {
 
 /** Leaves the install as a completed purchase does, so that the first frame is premium. */
 async function grantPremium(billing: Billing, storage: DocumentStorage): Promise<void> {
-  standInStore.setState({ isStoreOffline: false });
-  setOrderStatus(standInStore, 'purchased');
-  await storage.writeDocuments([[PERSISTED_ENTITLEMENT.key, await billing.restore()]]);
+  await billing.purchase();
+  await storage.writeDocuments([[PERSISTED_ENTITLEMENT.key, await billing.currentEntitlement()]]);
 }
 
 /** Seeds once for each install, so that edits and deletions of the sample are kept. */
@@ -46,10 +43,10 @@ export async function seedSampleLibrary(storage: DocumentStorage): Promise<void>
 
 /** Applies the launch options that must be in storage before the app reads it. */
 export async function prepareInstall(
-  options: LaunchOptions,
+  options: Pick<LaunchOptions, 'isPremium' | 'hasSample'>,
   billing: Billing,
   storage: DocumentStorage,
 ): Promise<void> {
-  if (options.grantsPremium) await grantPremium(billing, storage);
-  if (options.seedsSample) await seedSampleLibrary(storage);
+  if (options.isPremium) await grantPremium(billing, storage);
+  if (options.hasSample) await seedSampleLibrary(storage);
 }

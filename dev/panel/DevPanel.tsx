@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -22,7 +22,7 @@ interface DevPanelProps {
   syncUrl: string;
 }
 
-export function DevPanel({ hasTab, storage, syncUrl }: DevPanelProps): ReactElement | null {
+export function DevPanel({ hasTab, storage, syncUrl }: DevPanelProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { isAdFailing, requiresAdConsent } = useStore(standInStore);
 

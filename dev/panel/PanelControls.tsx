@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode, ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, Text, View } from 'react-native';
 
 // The panel renders outside the app's providers, so it cannot use the app's components.
@@ -8,7 +8,7 @@ interface PanelSectionProps {
   children?: ReactNode;
 }
 
-export function PanelSection({ title, children }: PanelSectionProps): ReactElement {
+export function PanelSection({ title, children }: PanelSectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <Text style={styles.title}>{title}</Text>
@@ -23,7 +23,7 @@ interface PanelSwitchProps {
   onChange: (value: boolean) => void;
 }
 
-export function PanelSwitch({ label, value, onChange }: PanelSwitchProps): ReactElement {
+export function PanelSwitch({ label, value, onChange }: PanelSwitchProps): ReactNode {
   return (
     <View style={styles.row}>
       <Text style={styles.label}>{label}</Text>
@@ -37,7 +37,7 @@ interface PanelButtonProps {
   onPress: () => void;
 }
 
-export function PanelButton({ label, onPress }: PanelButtonProps): ReactElement {
+export function PanelButton({ label, onPress }: PanelButtonProps): ReactNode {
   return (
     <Pressable
       role="button"

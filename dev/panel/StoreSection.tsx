@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { PanelButton, PanelSection, PanelSwitch } from './PanelControls';
 import { selectOrder, setOrderStatus } from '../standIns/standInState';
 import { standInStore } from '../standIns/standInStore';
 
-export function StoreSection(): ReactElement {
+export function StoreSection(): ReactNode {
   const state = useStore(standInStore);
   const { setState } = standInStore;
   const orderStatus = selectOrder(state)?.status;

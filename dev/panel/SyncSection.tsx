@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { PanelSection, PanelSwitch } from './PanelControls';
 import type { Faults } from '../server/faults';
@@ -15,7 +15,7 @@ function requestFaults(syncUrl: string, changes?: Partial<Faults>): Promise<Faul
     .catch(() => null);
 }
 
-export function SyncSection({ syncUrl }: { syncUrl: string }): ReactElement {
+export function SyncSection({ syncUrl }: { syncUrl: string }): ReactNode {
   const [faults, setFaults] = useState<Faults | null>(null);
 
   useEffect(() => {

@@ -1,12 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Text } from '@/components/Text';
 import type { AdBannerProps, AdSlot } from '@/shared/services/adSlot';
+import { createThemedStyles } from '@/shared/theme/theme';
 
 import { standInStore } from './standInStore';
 
-function StandInBanner({ onLoad, onError }: AdBannerProps): ReactElement | null {
+function StandInBanner({ onLoad, onError }: AdBannerProps): ReactNode {
+  const styles = useStyles();
   const isAdFailing = useStore(standInStore, (state) => state.isAdFailing);
 
   useEffect(() => {
@@ -17,7 +20,9 @@ function StandInBanner({ onLoad, onError }: AdBannerProps): ReactElement | null 
   if (isAdFailing) return null;
   return (
     <View style={styles.banner}>
-      <Text>Advertisement</Text>
+      <Text variant="caption" color="muted">
+        Advertisement
+      </Text>
     </View>
   );
 }
@@ -28,6 +33,11 @@ export const standInAdSlot: AdSlot = {
   showPrivacyOptions: async () => alert('A store build shows the ad vendor’s consent form here.'),
 };
 
-const styles = StyleSheet.create({
-  banner: { height: 56, alignItems: 'center', justifyContent: 'center' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+  },
+}));

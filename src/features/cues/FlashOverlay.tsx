@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -8,7 +8,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useDeviceStatus } from '@/shared/device/deviceStatus';
 import { useSettingsState } from '@/shared/settings/settingsStore';
+import { useTheme } from '@/shared/theme/theme';
 
 import { useCues } from './cues';
 import { FLASH_COLOR_VALUES } from './flashColors';
@@ -17,34 +19,42 @@ const HOLD_MS = 60;
 const FADE_MS = 110;
 const UNACCENTED_OPACITY = 0.65;
 
-/** Covers the app with the flash colour on each flash cue. Touches pass through it. */
-export function FlashOverlay(): ReactElement {
+/** Tints and frames the whole window on each flash cue. Touches pass through it. */
+export function FlashOverlay(): ReactNode {
   const { flash } = useCues();
+  const { isDark, colors } = useTheme();
   const flashColor = useSettingsState((settings) => settings.flashColor);
+  const prefersReducedMotion = useDeviceStatus((status) => status.prefersReducedMotion);
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(
     () =>
-      flash.subscribeToCues((_color, isAccent) => {
+      flash.subscribeToCues(({ isAccent }) => {
         // Reduced motion removes the fade. It must keep the hold, or no frame would show the flash.
-        const fade = withTiming(0, { duration: FADE_MS, reduceMotion: ReduceMotion.System });
+        const fade = withTiming(0, { duration: prefersReducedMotion ? 0 : FADE_MS });
         opacity.set(isAccent ? 1 : UNACCENTED_OPACITY);
         opacity.set(withDelay(HOLD_MS, fade, ReduceMotion.Never));
       }),
-    [flash, opacity],
+    [flash, opacity, prefersReducedMotion],
   );
 
+  if (flashColor === 'off') return null;
+  const backgroundColor = FLASH_COLOR_VALUES[flashColor];
+  // White has almost no contrast with the light theme, so there its frame is dark.
+  const borderColor = flashColor === 'white' && !isDark ? colors.text : backgroundColor;
+
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay, animatedStyle]}>
-      {flashColor !== 'off' && (
-        <View style={[styles.fill, { backgroundColor: FLASH_COLOR_VALUES[flashColor] }]} />
-      )}
+    <Animated.View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.frame, { borderColor }, animatedStyle]}
+    >
+      <View style={[styles.tint, { backgroundColor }]} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { pointerEvents: 'none' },
-  fill: { flex: 1, opacity: 0.7 },
+  frame: { borderWidth: 12, pointerEvents: 'none' },
+  tint: { flex: 1, opacity: 0.7 },
 });

@@ -13,7 +13,7 @@ const IMPACT_STYLES: Record<HapticStrength, ImpactFeedbackStyle> = {
  * effects of `performAndroidHapticsAsync` name gestures and have no order of strength.
  */
 export function connectHaptics(cues: Cues): void {
-  cues.haptics.subscribeToCues((strength) => {
+  cues.haptics.subscribeToCues(({ setting: strength }) => {
     // A rejection means that the device cannot vibrate, which is no error of the app.
     impactAsync(IMPACT_STYLES[strength]).catch(() => {});
   });

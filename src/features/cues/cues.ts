@@ -16,7 +16,7 @@ import {
 export type HapticStrength = Exclude<Settings['haptics'], 'off'>;
 export type FlashColor = Exclude<Settings['flashColor'], 'off'>;
 
-type CueListener<Setting> = (setting: Setting, isAccent: boolean) => void;
+type CueListener<Setting> = (cue: { setting: Setting; isAccent: boolean }) => void;
 
 /** Decides when one kind of cue fires. Its listeners only produce the pulse or the flash. */
 interface CueEmitter<Setting> {
@@ -55,7 +55,7 @@ function createCueEmitter<Setting>(
     const isAllowed = premium.getState().isPremium && deviceStatus.getState().isForeground;
     if (setting === 'off' || !isAllowed) return;
 
-    listeners.forEach((listener) => listener(setting, isAccent));
+    listeners.forEach((listener) => listener({ setting, isAccent }));
     cueTimesMs = [...cueTimesMs, performance.now()].slice(-limit.maxCount);
   }
 

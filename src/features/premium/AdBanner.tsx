@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceStatus } from '@/shared/device/deviceStatus';
@@ -7,7 +7,7 @@ import { useServices } from '@/shared/services/appServices';
 import { useIsPremium } from './premiumStore';
 
 /** The free tier's ad slot. A failed ad is requested again on reconnect or foreground. */
-export function AdBanner(): ReactElement | null {
+export function AdBanner(): ReactNode {
   const isPremium = useIsPremium();
   const isForeground = useDeviceStatus((status) => status.isForeground);
   const isOnline = useDeviceStatus((status) => status.isOnline);
@@ -15,7 +15,7 @@ export function AdBanner(): ReactElement | null {
   return !isPremium && isForeground && isOnline ? <CollapsibleBanner /> : null;
 }
 
-function CollapsibleBanner(): ReactElement {
+function CollapsibleBanner(): ReactNode {
   const { Banner } = useServices().adSlot;
   const [isLoaded, setIsLoaded] = useState(false);
 

@@ -1,3 +1,13 @@
+export const UNLOCK_REASONS = [
+  'setlists',
+  'songs',
+  'trainer',
+  'kits',
+  'mixAndMatch',
+  'haptics',
+  'flash',
+  'sync',
+] as const;
+
 /** The locked feature or limit that opened the Unlock screen. */
-export type UnlockReason =
-  'setlists' | 'songs' | 'trainer' | 'kits' | 'mixAndMatch' | 'haptics' | 'flash' | 'sync' | 'ads';
+export type UnlockReason = (typeof UNLOCK_REASONS)[number];
