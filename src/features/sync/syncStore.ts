@@ -27,9 +27,12 @@ export interface SyncStore extends ReadonlyStore<SyncState> {
   deleteCloudData: () => Promise<boolean>;
 }
 
+export function selectHasProblem({ failure, rejectedRecords }: SyncState): boolean {
+  return failure !== null || rejectedRecords.length > 0;
+}
+
 export function selectIsPending(state: SyncState): boolean {
-  const { isActive, failure, queuedCount, rejectedRecords } = state;
-  return isActive && (failure !== null || queuedCount > 0 || rejectedRecords.length > 0);
+  return state.isActive && (state.queuedCount > 0 || selectHasProblem(state));
 }
 
 export const [SyncContext, useSync, useSyncState] = createStoreContext<SyncStore>('Sync');
