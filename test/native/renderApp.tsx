@@ -7,7 +7,7 @@ import { App } from '@/App';
 import { subscribeToSystemInterruptions } from '@/features/background';
 import { createDocumentStorage } from '@/shared/storage/documentStorage';
 
-import { prepareInstall } from '../../dev/prepareInstall';
+import { seedSampleLibrary } from '../../dev/prepareInstall';
 import { noOpDiagnostics } from '../../dev/standIns/noOpServices';
 import { standInAdSlot } from '../../dev/standIns/standInAdSlot';
 import { createStandInBilling } from '../../dev/standIns/standInBilling';
@@ -34,7 +34,8 @@ export async function renderApp({
     storage,
   );
   await storage.writeDocuments(Object.entries(documents));
-  await Promise.all([prepareInstall({ isPremium, hasSample }, billing, storage), advanceTimers()]);
+  if (isPremium) await Promise.all([billing.purchase(), advanceTimers()]);
+  if (hasSample) await Promise.all([seedSampleLibrary(storage), advanceTimers()]);
 
   render(
     <App
