@@ -1,4 +1,4 @@
-import type { ReactNode, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, Text, View } from 'react-native';
 
 // The panel renders outside the app's providers, so it cannot use the app's components.

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,9 +14,12 @@ import { SPACING } from '@/shared/theme/tokens';
 import { BenefitList } from './BenefitList';
 import { useIsPremium } from './premiumStore';
 import { UnlockActions } from './UnlockActions';
-import { UNLOCK_REASONS, type UnlockReason } from './unlockReason';
+import { UNLOCK_REASONS } from './unlockReason';
 
-type UnlockScreenProps = StaticScreenProps<{ reason?: UnlockReason } | undefined>;
+interface UnlockScreenProps {
+  /** A deep link can carry any text as `reason`. */
+  route: { params?: { reason?: string } };
+}
 
 export function UnlockScreen({ route }: UnlockScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +27,6 @@ export function UnlockScreen({ route }: UnlockScreenProps): ReactNode {
   const { showNotice } = useNotices();
   const { isShort } = useWindowLayout();
   const isPremium = useIsPremium();
-  // A deep link can carry any text as `reason`.
   const reason = UNLOCK_REASONS.find((knownReason) => knownReason === route.params?.reason);
 
   // Follows the tier and not the buttons, because an approved pending purchase also unlocks.
