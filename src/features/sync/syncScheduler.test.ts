@@ -140,6 +140,14 @@ describe('retries', () => {
     expect(delaysSec).toEqual(expectedDelaysSec);
   });
 
+  it('gives every request a timeout of 10 s', async () => {
+    const device = await startSyncDevice(network, { isOnline: false });
+    const intercept = vi.spyOn(device.connection, 'intercept');
+    await saveSetlist(device);
+    await device.sync.syncNow();
+    expect(intercept.mock.calls.map(([{ timeout }]) => timeout)).toEqual([10_000, 10_000, 10_000]);
+  });
+
   it('sends an edit when the backoff ends, and no sooner', async () => {
     const device = await startFailedDevice({ status: 500 });
     await saveSetlist(device);
