@@ -29,7 +29,7 @@ export const LIGHT_COLORS: Colors = {
   brass: '#E9A62F',
   onBrass: '#1E1504',
   brassText: '#875300',
-  danger: '#B3301C',
+  danger: '#B22F1B',
   backdrop: 'rgba(33, 28, 20, 0.5)',
 };
 
