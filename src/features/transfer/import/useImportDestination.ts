@@ -1,0 +1,28 @@
+import { useIsPremium } from '@/features/premium';
+import { useLibraryState } from '@/shared/library/libraryStore';
+import { FREE_LIMITS, LIBRARY_CAPACITY } from '@/shared/library/limits';
+import type { Setlist } from '@/shared/records/records';
+
+interface ImportDestination {
+  /** Undefined when the import creates a setlist. */
+  setlist: Setlist | undefined;
+  /** How many more songs the user's tier allows. Infinite for a premium user. */
+  freeSlotCount: number;
+  /** How many more songs the library can hold. */
+  remainingCapacity: number;
+}
+
+export function useImportDestination(setlistId: string | undefined): ImportDestination {
+  const isPremium = useIsPremium();
+  const setlists = useLibraryState((state) => state.setlists);
+  const presetCount = useLibraryState((state) => state.liveCounts.preset);
+  // A free user who may not create a setlist can still fill the one they have.
+  const fallbackSetlist =
+    isPremium || setlists.length < FREE_LIMITS.setlist ? undefined : setlists[0];
+
+  return {
+    setlist: setlists.find(({ id }) => id === setlistId) ?? fallbackSetlist,
+    freeSlotCount: isPremium ? Infinity : Math.max(0, FREE_LIMITS.preset - presetCount),
+    remainingCapacity: LIBRARY_CAPACITY.preset - presetCount,
+  };
+}

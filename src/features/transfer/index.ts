@@ -1,0 +1,3 @@
+export { BackupSettings } from './backup/BackupSettings';
+export { ImportScreen } from './import/ImportScreen';
+export { ShareSetlistButton } from './sharing/ShareSetlistButton';
