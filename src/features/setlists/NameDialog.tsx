@@ -1,0 +1,47 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { NameField } from '@/components/NameField';
+import { Dialog } from '@/components/overlays/Dialog';
+import { nameSchema } from '@/shared/records/fieldSchemas';
+
+const nameFormSchema = object({ name: nameSchema.trim() });
+
+interface NameDialogProps {
+  title: string;
+  message?: string;
+  initialName?: string;
+  locked?: boolean;
+  /** Receives the trimmed name. The dialog keeps its text until the caller unmounts it. */
+  onSave: (name: string) => Promise<void>;
+  onCancel: () => void;
+}
+
+export function NameDialog({
+  initialName = '',
+  onSave,
+  children,
+  ...dialogProps
+}: PropsWithChildren<NameDialogProps>): ReactNode {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { name: initialName },
+    resolver: yupResolver(nameFormSchema),
+  });
+  const submitForm = (): void => void handleSubmit(({ name }) => onSave(name))();
+
+  return (
+    <Dialog
+      confirmLabel={t('common.save')}
+      busy={formState.isSubmitting}
+      onConfirm={submitForm}
+      {...dialogProps}
+    >
+      <NameField control={control} name="name" autoFocus onSubmitEditing={submitForm} />
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { AccentRow } from '@/components/music/AccentRow';
+import { TempoControls } from '@/components/music/TempoControls';
+import { TimeFeelForm } from '@/components/music/TimeFeelForm';
+import type { ClickFormProps } from '@/components/music/TimeSignatureFields';
+import { Section } from '@/components/Section';
+import { KitPicker } from '@/features/kits';
+
+/** The metronome's own controls, bound to a draft. */
+export function ClickFields({ click, onChange }: ClickFormProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TempoControls
+        bpm={click.bpm}
+        tempoUnit={click.tempoUnit}
+        onChange={(bpm) => onChange({ bpm })}
+      />
+      <Section title={t('songs.editor.accents')}>
+        <AccentRow accents={click.accents} onChange={(accents) => onChange({ accents })} />
+      </Section>
+      <Card padded>
+        <TimeFeelForm click={click} onChange={onChange} />
+      </Card>
+      <Card>
+        <KitPicker kitId={click.kitId} onChange={(kitId) => onChange({ kitId })} />
+      </Card>
+    </>
+  );
+}

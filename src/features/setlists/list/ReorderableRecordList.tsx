@@ -1,0 +1,137 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {
+  startTransition,
+  useCallback,
+  useMemo,
+  useOptimistic,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, {
+  reorderItems,
+  type ReorderableListReorderEvent,
+} from 'react-native-reorderable-list';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useLibrary } from '@/shared/library/libraryStore';
+import type { Preset, Setlist } from '@/shared/records/records';
+import { createThemedStyles } from '@/shared/theme/theme';
+import { RADIUS, SPACING } from '@/shared/theme/tokens';
+
+import { DragHandle } from './DragHandle';
+import { filterByName } from './nameSearch';
+import { useDragWindowSize } from './useDragWindowSize';
+
+const DRAG_ACTIVATION_DISTANCE = 4;
+
+export interface RecordRowProps<Item> {
+  record: Item;
+  /** The index in the whole list, also during a search. */
+  index: number;
+  /** The menu button and the drag handle. */
+  actions: ReactNode;
+}
+
+export interface RecordListProps<Item> {
+  records: readonly Item[];
+  RowComponent: ComponentType<RecordRowProps<Item>>;
+  onOpenMenu: (record: Item) => void;
+}
+
+/** Finds the record by id, so that applying a move to its own result changes nothing. */
+function applyMove<Item extends { id: string }>(
+  records: readonly Item[],
+  move: { id: string; toIndex: number },
+): readonly Item[] {
+  const fromIndex = records.findIndex(({ id }) => id === move.id);
+  return fromIndex < 0 ? records : reorderItems([...records], fromIndex, move.toIndex);
+}
+
+/** The list measures rows by index, and a browser reports no layout for a row that only shifted. */
+function getRowKey(record: { id: string }, index: number): string {
+  return `${index}:${record.id}`;
+}
+
+/** A virtualised card of setlists or songs. Rows can be dragged unless `query` filters them. */
+export function ReorderableRecordList<Item extends Setlist | Preset>({
+  records,
+  query,
+  RowComponent,
+  onOpenMenu,
+}: RecordListProps<Item> & { query: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const library = useLibrary();
+  const windowProps = useDragWindowSize();
+  // The store changes only after the write, and a dropped row must not jump back meanwhile.
+  const [orderedRecords, showMove] = useOptimistic(records, applyMove<Item>);
+  const matches = useMemo(() => filterByName(orderedRecords, query), [orderedRecords, query]);
+  const canDrag = query === '' && records.length > 1;
+  // Horizontal swipes are left to the navigator's back gesture.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+    [],
+  );
+
+  function moveRecord({ from, to }: ReorderableListReorderEvent): void {
+    const record = orderedRecords[from];
+    if (!record) return;
+    startTransition(async () => {
+      showMove({ id: record.id, toIndex: to });
+      await library.moveRecord(record, to);
+    });
+  }
+
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View style={[styles.row, index > 0 && styles.divider]}>
+        <RowComponent
+          record={item}
+          index={orderedRecords.indexOf(item)}
+          actions={
+            <>
+              <IconButton
+                icon={Ellipsis}
+                iconSize={20}
+                color="muted"
+                label={t('setlists.list.options', { name: item.name })}
+                onPress={() => onOpenMenu(item)}
+              />
+              {canDrag && <DragHandle />}
+            </>
+          }
+        />
+      </View>
+    ),
+    [RowComponent, canDrag, onOpenMenu, orderedRecords, styles, t],
+  );
+
+  return (
+    <ReorderableList
+      data={matches}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListEmptyComponent={
+        <Text color="muted" align="center" style={styles.noMatches}>
+          {t('setlists.list.noMatches', { query })}
+        </Text>
+      }
+      onReorder={moveRecord}
+      panGesture={panGesture}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      {...windowProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { flexGrow: 0, borderRadius: RADIUS.md, backgroundColor: colors.raised },
+  row: { backgroundColor: colors.surface },
+  divider: { borderTopWidth: 1, borderTopColor: colors.line },
+  noMatches: { padding: SPACING.xl, backgroundColor: colors.surface },
+}));
