@@ -40,7 +40,7 @@ export function KitEditor({ kit }: { kit?: CustomKit }): ReactNode {
   const isPremium = useIsPremium();
   const runGuardedWrite = useGuardedWrite();
   const { createRecordId, saveRecords } = useLibrary();
-  const { playPreview, updateClick } = usePlayback();
+  const { playPreview, reloadKit, updateClick } = usePlayback();
   // One id for the life of the form, so that a double tap on Save cannot create two kits.
   const [id] = useState(() => kit?.id ?? createRecordId());
   const { control, formState, getValues, handleSubmit } = useForm<KitValues>({
@@ -51,7 +51,8 @@ export function KitEditor({ kit }: { kit?: CustomKit }): ReactNode {
   });
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  function closeEditor(): void {
+  function finishEditing(): void {
+    reloadKit();
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -62,13 +63,13 @@ export function KitEditor({ kit }: { kit?: CustomKit }): ReactNode {
     );
     if (!isSaved) return;
     if (!kit) updateClick({ kitId: id });
-    closeEditor();
+    finishEditing();
   }
 
   return (
     <Screen
       title={t('kits.mixAndMatch')}
-      actions={kit && <DeleteKitButton kit={kit} onDeleted={closeEditor} />}
+      actions={kit && <DeleteKitButton kit={kit} onDeleted={finishEditing} />}
       footer={
         <Button
           label={t('common.save')}

@@ -33,15 +33,25 @@ function mixLayer(
   }
 }
 
-/** Fades the end of `samples` in place, down to exactly 0 on the last frame. */
-function applyFadeOut(samples: Float32Array): void {
-  const tail = samples.subarray(Math.round(samples.length * (1 - FADE_OUT_SHARE)));
-  const lastFrame = tail.length - 1;
-  tail.set(tail.map((sample, frame) => sample * (1 - frame / lastFrame)));
+/** Scales `samples` to `peak` in place, and fades their end to exactly 0 on the last frame. */
+function applyOutputGain(samples: Float32Array, peak: number): void {
+  const gain = peak / getPeak(samples);
+  const lastFrame = samples.length - 1;
+  const fadeSlope = gain / (lastFrame * FADE_OUT_SHARE);
+  for (let frame = 0; frame <= lastFrame; frame += 1) {
+    const fadeGain = (lastFrame - frame) * fadeSlope;
+    samples[frame] = (samples[frame] ?? 0) * (fadeGain < gain ? fadeGain : gain);
+  }
 }
 
 export function getPeak(samples: Float32Array): number {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  const frameCount = samples.length;
+  let peak = 0;
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    const level = Math.abs(samples[frame] ?? 0);
+    if (level > peak) peak = level;
+  }
+  return peak;
 }
 
 /** Renders `recipe` as mono samples. Equal arguments give equal samples. */
@@ -59,7 +69,6 @@ export function synthesizeSound(recipe: Recipe, sampleRate: number): Float32Arra
   }
 
   const samples = drive === undefined ? mix : mix.map((sample) => Math.tanh(sample * drive));
-  applyFadeOut(samples);
-  const scale = peak / getPeak(samples);
-  return samples.map((sample) => sample * scale);
+  applyOutputGain(samples, peak);
+  return samples;
 }
