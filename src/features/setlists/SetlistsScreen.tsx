@@ -55,7 +55,7 @@ export function SetlistsScreen(): ReactNode {
       <Button
         label={t('setlists.import')}
         icon={Download}
-        onPress={() => navigation.navigate('Import', {})}
+        onPress={() => navigation.navigate('Import')}
         style={styles.button}
       />
     </View>

@@ -12,31 +12,40 @@ import { IconButton } from '@/components/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/overlays/ActionSheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { usePlayback, usePlaybackState } from '@/features/playback';
+import { useMeasuredSize } from '@/components/useMeasuredSize';
+import { usePlayback } from '@/features/playback';
 import { createThemedStyles } from '@/shared/theme/theme';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
 
-import { SongChangeButtons } from './SongChangeButtons';
-import { findSongChanges } from './songChanges';
+import type { SongPosition } from './songPosition';
+import { useSongChangeActions } from './useSongChangeActions';
 import { useSongPosition } from './useSongPosition';
 
 const STRIP_HEIGHT = 56;
+/** A narrower strip offers Revert and Update in its menu only. */
+const MIN_WIDTH_FOR_CHANGE_BUTTONS = 260;
 const STRIP_TEXT = { numberOfLines: 1, maxScale: 1.25, align: 'center' } as const;
 
 /** The loaded song, with Previous and Next. Renders nothing when no song is loaded. */
 export function SongStrip(): ReactNode {
+  const position = useSongPosition();
+  return position && <LoadedSongStrip position={position} />;
+}
+
+function LoadedSongStrip({ position }: { position: SongPosition }): ReactNode {
+  const { setlist, preset, index, count, previous, next } = position;
+  const setlistId = setlist.id;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { loadPreset, setActivePreset } = usePlayback();
-  const position = useSongPosition();
-  const isChanged = usePlaybackState((state) => findSongChanges(state) !== null);
+  const changeActions = useSongChangeActions(preset);
+  const { size, onLayout } = useMeasuredSize();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  if (!position) return null;
+  const isNarrow = size !== null && size.width < MIN_WIDTH_FOR_CHANGE_BUTTONS;
 
-  const { setlist, preset, index, count, previous, next } = position;
-  const setlistId = setlist.id;
   const menuActions: SheetAction[] = [
+    ...changeActions,
     {
       label: t('songs.strip.openSetlist'),
       icon: ListMusic,
@@ -51,7 +60,7 @@ export function SongStrip(): ReactNode {
   ];
 
   return (
-    <View style={styles.strip}>
+    <View onLayout={onLayout} style={styles.strip}>
       <IconButton
         icon={SkipBack}
         label={t('songs.strip.previous')}
@@ -62,7 +71,7 @@ export function SongStrip(): ReactNode {
         <Text variant="bodyStrong" {...STRIP_TEXT}>
           {preset.name}
         </Text>
-        {isChanged ? (
+        {changeActions.length > 0 ? (
           <Text variant="label" color="brassText" {...STRIP_TEXT}>
             {t('songs.strip.changed')}
           </Text>
@@ -72,7 +81,19 @@ export function SongStrip(): ReactNode {
           </Text>
         )}
       </Touchable>
-      {isChanged && <SongChangeButtons preset={preset} />}
+      {!isNarrow &&
+        changeActions.map(({ label, icon, onPress }) => (
+          <IconButton
+            key={label}
+            label={label}
+            icon={icon}
+            iconSize={20}
+            variant="raised"
+            color="brassText"
+            onPress={onPress}
+            style={styles.changeButton}
+          />
+        ))}
       <IconButton
         icon={SkipForward}
         label={t('songs.strip.next')}
@@ -99,5 +120,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.surface,
   },
+  changeButton: { marginLeft: SPACING.xs },
   song: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 }));

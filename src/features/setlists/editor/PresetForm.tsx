@@ -140,6 +140,7 @@ export function PresetForm({ setlistId, initialPreset }: PresetFormProps): React
     >
       <NameField control={control} name="name" autoFocus={!initialPreset} />
       <ClickFields
+        isPlaying={isPlaying}
         click={clickField.value}
         onChange={(changes) => clickField.onChange({ ...getValues('click'), ...changes })}
       />
