@@ -5,6 +5,10 @@ import { startSyncDevice } from '../../../test/doubles/syncDevice';
 import { forwardRequest, installSyncNetwork } from '../../../test/doubles/syncNetwork';
 import { createPresetDraft, createSetlistDraft } from '../../../test/doubles/testLibrary';
 
+const LARGE_SETLIST = Array.from({ length: 720 }, (_, index) =>
+  createPresetDraft(`${index}`, 'gig'),
+);
+
 let network;
 
 beforeEach(() => {
@@ -32,10 +36,9 @@ describe('records', () => {
   });
 
   it('transfers more records than fit in one batch or page', async () => {
-    const drafts = Array.from({ length: 520 }, (_, index) => createPresetDraft(`${index}`, 'gig'));
-    await startSyncedDevice(drafts);
+    await startSyncedDevice(LARGE_SETLIST);
     const { library } = await startSyncedDevice([]);
-    expect(library.getState().liveCounts.preset).toBe(520);
+    expect(library.getState().liveCounts.preset).toBe(LARGE_SETLIST.length);
   });
 
   it('keeps a preset that was added to a setlist deleted elsewhere', async () => {
@@ -53,6 +56,27 @@ describe('records', () => {
     await sync.syncNow();
     const [{ updatedAt }] = await network.listServerRecords();
     expect(Date.parse(updatedAt)).toBeLessThanOrEqual(Date.now());
+  });
+
+  it('restamps an edit after the version that it edited, when that is ahead of the server', async () => {
+    await startSyncedDevice(undefined, { getNowMs: () => Date.now() + 120_000 });
+    const { library, sync } = await startSyncedDevice([], { getNowMs: () => Date.UTC(2099, 0) });
+    await library.saveRecords([createSetlistDraft('gig', 'Renamed')]);
+    await sync.syncNow();
+    await sync.syncNow();
+    expect(await network.listServerRecords()).toMatchObject([{ name: 'Renamed' }]);
+  });
+
+  it('does not bring back a large setlist that is deleted during its first upload', async () => {
+    const { library, sync, connection } = await startDevice();
+    await library.saveRecords(LARGE_SETLIST);
+    connection.intercept = async ({ method }, forward) => {
+      if (method === 'put') await library.deleteRecord({ kind: 'setlist', id: 'gig' });
+      return forward();
+    };
+    await sync.syncNow();
+    await sync.syncNow();
+    expect(library.getState().liveCounts.preset).toBe(0);
   });
 
   it('shows a rejected record and syncs the rest', async () => {
