@@ -15,7 +15,6 @@ export function createAudioSession({
   subscribeToInterruptions,
 }: AudioSessionServices): AudioSession {
   let isActive = false;
-  let lastActivityChange = Promise.resolve();
 
   function requestAudioFocus(): void {
     const { playOverOtherApps } = settings.getState();
@@ -29,29 +28,22 @@ export function createAudioSession({
     AudioManager.observeAudioInterruptions(playOverOtherApps ? 'gainTransientMayDuck' : 'gain');
   }
 
-  // iOS runs these calls on a concurrent queue, where a deactivation could overtake an activation.
-  function enqueueActivityChange(shouldBeActive: boolean): Promise<void> {
-    const changeActivity = (): Promise<void> =>
-      AudioManager.setAudioSessionActivity(shouldBeActive);
-    isActive = shouldBeActive;
-    lastActivityChange = lastActivityChange.then(changeActivity, changeActivity);
-    return lastActivityChange;
-  }
-
   settings.subscribe((current, previous) => {
     if (isActive && current.playOverOtherApps !== previous.playOverOtherApps) requestAudioFocus();
   });
 
   return {
     async activateSession() {
+      isActive = true;
       requestAudioFocus();
-      await enqueueActivityChange(true);
+      await AudioManager.setAudioSessionActivity(true);
     },
 
     async deactivateSession() {
+      isActive = false;
       // iOS must keep observing: after an unobserved interruption the library restarts the output.
       if (Platform.OS === 'android') AudioManager.observeAudioInterruptions(false);
-      await enqueueActivityChange(false);
+      await AudioManager.setAudioSessionActivity(false);
     },
 
     subscribeToInterruptions,

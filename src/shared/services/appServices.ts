@@ -13,6 +13,8 @@ export interface AppServices {
   push?: Push;
   /** The sync server's base URL, or null when the build has none. */
   syncUrl: string | null;
+  /** The publisher's privacy policy, which both app stores require the app to link to. */
+  privacyPolicyUrl?: string;
   /** Reports a call or a lost output device. Returns the unsubscribe function. */
   subscribeToInterruptions: (listener: () => void) => () => void;
 }

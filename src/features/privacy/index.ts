@@ -1,0 +1,2 @@
+export { connectDiagnostics } from './connectDiagnostics';
+export { PrivacyScreen } from './PrivacyScreen';
