@@ -1,4 +1,6 @@
 // Expo compiles this file only; tsx compiles the TypeScript that it imports.
 import 'tsx/cjs';
 
-export { default } from '../app.config';
+import { createAppConfig } from '../config/createAppConfig';
+
+export default createAppConfig(process.env, '../assets');
