@@ -9,6 +9,8 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { CueSettings } from '@/features/cues';
 import { PurchaseSettings } from '@/features/premium';
+import { SyncSettings } from '@/features/sync';
+import { BackupSettings } from '@/features/transfer';
 
 import { AppearanceSettings } from './AppearanceSettings';
 import { SoundSettings } from './SoundSettings';
@@ -21,6 +23,8 @@ export function SettingsScreen(): ReactNode {
       <SoundSettings />
       <CueSettings />
       <AppearanceSettings />
+      <SyncSettings />
+      <BackupSettings />
       <PurchaseSettings />
       <Card>
         <ListRow
