@@ -78,14 +78,7 @@ export async function createStores(services: AppServices): Promise<Stores> {
 
   connectHaptics(cues);
   connectLockScreen({ playback, library, deviceStatus, i18n, reportError });
-  void connectDiagnostics({
-    diagnostics,
-    settings,
-    storage,
-    playback,
-    library,
-    createId: createRecordId,
-  });
+  await connectDiagnostics({ diagnostics, settings, storage, playback, createId: createRecordId });
   services.push?.registerDevice().catch(reportError);
 
   return {
