@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import Drum from 'lucide-react-native/icons/drum';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,9 @@ import { useLibrary, useLibraryState } from '@/shared/library/libraryStore';
 
 import { KitEditor } from './KitEditor';
 
-type KitEditorScreenProps = StaticScreenProps<{ kitId?: string } | undefined>;
+interface KitEditorScreenProps {
+  route: { params?: { kitId?: string } };
+}
 
 export function KitEditorScreen({ route }: KitEditorScreenProps): ReactNode {
   const { t } = useTranslation();
