@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getButton, openApp, test } from './support/app';
+import { installAudioProbe, waitForOnsets } from './support/audioProbe';
+import { expectOnsetsAt, listGridTimes } from './support/expectOnsets';
+
+const GIG_LIST = Array.from(
+  { length: 25 },
+  (_, index) => `${index + 1}. Tune No. ${index + 1} - ${200 - index} bpm`,
+).join('\n');
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+async function pasteList(page: Page, text: string) {
+  await page.evaluate((list) => navigator.clipboard.writeText(list), text);
+  await getButton(page, 'Paste').click();
+}
+
+async function chooseFile(page: Page, buttonName: string, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await fileChooser).setFiles(file);
+}
+
+async function downloadFile(page: Page, buttonName: string) {
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  const download = await downloadEvent;
+  const filePath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(filePath);
+  return filePath;
+}
+
+test('a pasted 25-song list is playing five taps from the home screen', async ({ page }) => {
+  await installAudioProbe(page);
+  await openApp(page, { tier: 'premium' });
+
+  await getButton(page, 'Setlists').click();
+  await getButton(page, 'Import').click();
+  await pasteList(page, GIG_LIST);
+  await getButton(page, 'Import 25 songs').click();
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+
+  const { onsets, sampleRate } = await waitForOnsets(page, 3);
+  expectOnsetsAt(
+    onsets.slice(0, 3).map(({ frame }) => frame),
+    sampleRate,
+    listGridTimes(3, 60 / 200),
+  );
+});
+
+test('a corrected row is saved with its correction', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await pasteList(page, 'Slow Waltz (84, 3/4)\nNight Bus - TBD');
+  await expect(getButton(page, 'Night Bus')).toContainText('“TBD” is not a tempo. Using 120.');
+
+  await getButton(page, 'Night Bus').click();
+  await page.getByRole('textbox', { name: 'Tempo' }).fill('96,5');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Import 2 songs').click();
+
+  await expect(page.getByRole('heading', { name: 'Imported setlist' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Night Bus.*96\.5/ })).toBeVisible();
+});
+
+test('a table without a known name column asks for one', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await pasteList(page, 'Album Name,Work,BPM\nTimetables,Night Bus,96');
+
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await getButton(page, 'Close').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Include Night Bus' })).toBeChecked();
+});
+
+test('a free user imports the three songs that they choose', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await chooseFile(page, 'Open a file', 'test/fixtures/import/german-spreadsheet.csv');
+
+  await page.getByRole('checkbox', { name: 'Include Slow Waltz' }).click();
+  await page.getByRole('checkbox', { name: 'Include 1979' }).click();
+  await getButton(page, 'Import 3 songs').click();
+
+  await expect(page.getByRole('heading', { name: 'Sommerfest 2027' })).toBeVisible();
+  await expect(page.getByText('1979')).toBeVisible();
+  await expect(page.getByText('Slow Waltz')).toBeHidden();
+});
+
+test('an import past the free limit completes after the purchase', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await pasteList(page, GIG_LIST);
+
+  await page.getByRole('checkbox', { name: 'Include Tune No. 4' }).click();
+  await getButton(page, 'Import 4 songs').click();
+  await getButton(page, 'Unlock for').click();
+
+  await expect(page.getByRole('heading', { name: 'Imported setlist' })).toBeVisible();
+  await expect(page.getByText('Tune No. 4')).toBeVisible();
+});
+
+test('a file that is not UTF-8 is refused with the fix', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+
+  await chooseFile(page, 'Open a file', {
+    name: 'gig.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Titel;Tempo\nCafé Müller;92', 'latin1'),
+  });
+
+  await expect(page.getByRole('alert')).toContainText('Save a spreadsheet as “CSV UTF-8”');
+});
+
+test('a setlist shared as CSV imports again as the same setlist', async ({ page }) => {
+  async function copySetlistText() {
+    await page.evaluate(() => navigator.clipboard.writeText(''));
+    await getButton(page, 'Share setlist').click();
+    await getButton(page, 'As text').click();
+    await expect(page.getByText('Setlist copied to the clipboard')).toBeVisible();
+    return page.evaluate(() => navigator.clipboard.readText());
+  }
+  await openApp(page, { path: '/setlists/sample-friday', tier: 'premium', sample: true });
+  const expectedText = await copySetlistText();
+  await getButton(page, 'Share setlist').click();
+  const filePath = await downloadFile(page, 'As a CSV file');
+
+  await openApp(page, { path: '/import', tier: 'premium' });
+  await chooseFile(page, 'Open a file', filePath);
+  await getButton(page, 'Import 7 songs').click();
+
+  expect(expectedText).toContain('2. Harbour Lights - 132.5 BPM, 4/4');
+  expect(await copySetlistText()).toBe(expectedText);
+});
+
+test('a backup restores the library on a fresh install', async ({ page }) => {
+  await openApp(page, { path: '/settings', tier: 'premium', sample: true });
+  const filePath = await downloadFile(page, 'Back up to a file');
+  await page.evaluate(() => localStorage.clear());
+
+  await openApp(page, { path: '/settings', tier: 'premium' });
+  await chooseFile(page, 'Restore from a backup', filePath);
+
+  await expect(page.getByRole('dialog')).toContainText('3 setlists restored.');
+  await openApp(page, { path: '/setlists/sample-friday', tier: 'premium' });
+  await expect(page.getByText('Harbour Lights')).toBeVisible();
+});
