@@ -4,7 +4,7 @@ import { loadConfig } from './config';
 import { createHttpServer } from './http/createHttpServer';
 import { registerApi } from './http/registerApi';
 import { RATE_LIMITS } from './limits';
-import { LOGGER_OPTIONS } from './loggerOptions';
+import { LOGGER_OPTIONS } from './logging';
 import { openPostgresRepository } from './postgres/postgresRepository';
 import { connectAppStores } from './receipts/connectAppStores';
 

@@ -1,8 +1,9 @@
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 
 import { sendError } from './sendError';
 import { ApiError } from '../apiError';
 import { MAX_BODY_BYTES } from '../limits';
+import { logResponse } from '../logging';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -30,6 +31,7 @@ export function createHttpServer(
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
+    logController: new LogController({ disableRequestLogging: true }),
   });
 
   app.removeContentTypeParser('text/plain');
@@ -41,6 +43,7 @@ export function createHttpServer(
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  app.addHook('onResponse', logResponse);
   disableKeepAliveOnClose(app);
   return app;
 }

@@ -24,7 +24,7 @@ export async function registerApi(
   { repository, verifyReceipt, tokenSecret, rateLimits, getNowMs }: ApiOptions,
 ): Promise<void> {
   const sync = createSyncService(repository, getNowMs);
-  const tokens = await createSessionTokens(tokenSecret, getNowMs);
+  const tokens = createSessionTokens(tokenSecret, getNowMs);
   const { sessionsPerMinute, requestsPerMinute } = rateLimits;
   app.addHook('onClose', () => repository.close());
 
@@ -43,7 +43,7 @@ export async function registerApi(
   });
   await app.register(registerAccountRoutes, { sync, tokens, requestsPerMinute });
 
-  app.get('/health', { logLevel: 'warn' }, async () => {
+  app.get('/health', async () => {
     await repository.checkHealth();
     return { status: 'ok' };
   });

@@ -1,10 +1,15 @@
-import { subtle } from 'node:crypto';
-
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LruMap } from 'toad-cache';
 
 import { TOKEN_LIFETIME_SEC } from '../limits';
 
 const ALGORITHM = 'HS256';
+const CLAIMS_CACHE_SIZE = 10_000;
+
+interface SessionClaims {
+  sub: string;
+  exp: number;
+}
 
 export interface SessionTokens {
   issueToken(accountId: string): Promise<string>;
@@ -12,18 +17,25 @@ export interface SessionTokens {
   verifyToken(token: string): Promise<string | null>;
 }
 
-export async function createSessionTokens(
-  secret: string,
-  getNowMs: () => number,
-): Promise<SessionTokens> {
-  // Given raw bytes, jose would import the key again for every request.
-  const key = await subtle.importKey(
-    'raw',
-    Buffer.from(secret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+export function createSessionTokens(secret: string, getNowMs: () => number): SessionTokens {
+  const key = Buffer.from(secret);
+  // A device polls with one token for an hour, and each WebCrypto check costs a thread switch.
+  const claimsByToken = new LruMap<SessionClaims>(CLAIMS_CACHE_SIZE);
+
+  async function verifyAndCacheClaims(token: string): Promise<SessionClaims | null> {
+    try {
+      const { payload } = await jwtVerify<SessionClaims>(token, key, {
+        algorithms: [ALGORITHM],
+        requiredClaims: ['sub', 'exp'],
+        currentDate: new Date(getNowMs()),
+      });
+      claimsByToken.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return null;
+      throw error;
+    }
+  }
 
   return {
     issueToken: (accountId) =>
@@ -34,17 +46,8 @@ export async function createSessionTokens(
         .sign(key),
 
     async verifyToken(token) {
-      try {
-        const { payload } = await jwtVerify(token, key, {
-          algorithms: [ALGORITHM],
-          requiredClaims: ['exp'],
-          currentDate: new Date(getNowMs()),
-        });
-        return payload.sub ?? null;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
-      }
+      const claims = claimsByToken.get(token) ?? (await verifyAndCacheClaims(token));
+      return claims && getNowMs() < claims.exp * 1000 ? claims.sub : null;
     },
   };
 }

@@ -94,7 +94,7 @@ describeContract('sessions and accounts', (context) => {
   });
 
   test('a token signed with another secret is refused', async () => {
-    const tokens = await createSessionTokens('x'.repeat(32), () => context.nowMs);
+    const tokens = createSessionTokens('x'.repeat(32), () => context.nowMs);
 
     await expectTokenRefused(await tokens.issueToken(context.client.accountId));
   });

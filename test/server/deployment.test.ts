@@ -103,7 +103,7 @@ test('the log holds no token, receipt, secret or record content', async () => {
   const server = await deployment.startServer();
   const client = createApiClient(server.url, token);
   await client.http.post('/auth/session', { platform: 'ios', receipt: 'private-receipt' });
-  await client.http.get('/sync', { params: { token } });
+  await client.http.get('/sync', { params: { since: token } });
   // PostgreSQL quotes the failing row in the `detail` of this error.
   await deployment.database.runSql("ALTER TABLE records ADD CHECK (id <> 'private-record-0')");
   await client.http.put('/sync', { records: createSetlists('private-record', 1) });

@@ -23,7 +23,7 @@ export async function createDeployment(): Promise<Deployment> {
   const buildDirectory = `dist/server-${randomUUID()}`;
   execSync(`npm run build:server -- --outdir=${buildDirectory}`, { stdio: 'pipe' });
   const { env, removeFiles } = createServerSettings(database.url);
-  const tokens = await createSessionTokens(env.TOKEN_SECRET, Date.now);
+  const tokens = createSessionTokens(env.TOKEN_SECRET, Date.now);
   const servers: ServerProcess[] = [];
 
   return {

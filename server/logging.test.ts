@@ -1,7 +1,7 @@
 import fastify from 'fastify';
 import { expect, test, vi } from 'vitest';
 
-import { LOGGER_OPTIONS } from './loggerOptions';
+import { LOGGER_OPTIONS } from './logging';
 
 test('an error is logged without the objects that a library attached to it', () => {
   const write = vi.fn();
