@@ -23,10 +23,17 @@ test('an empty optional setting takes its default', () => {
   expect(loadConfig({ ...env, HOST: '', PORT: '' })).toMatchObject({ host: '0.0.0.0', port: 8787 });
 });
 
+test('TRUSTED_PROXIES accepts addresses, CIDR ranges and range names', () => {
+  const trustedProxies = '203.0.113.7, 2001:db8::/32,loopback';
+
+  expect(loadConfig({ ...env, TRUSTED_PROXIES: trustedProxies })).toMatchObject({ trustedProxies });
+});
+
 test.each([
   ['TOKEN_SECRET', 'short', 'must be at least 32 characters'],
   ['DATABASE_URL', 'mysql://user:password@localhost', 'must be a postgres:// URL'],
   ['PORT', 'http', 'must be an integer'],
+  ['TRUSTED_PROXIES', 'true', 'must list IP addresses or CIDR ranges'],
   ['APPLE_PRIVATE_KEY_FILE', 'missing.p8', 'must be the path of a readable .p8 private key'],
 ])('%s=%s is refused without quoting the value', (name, value, expectedMessage) => {
   expect(() => loadConfig({ ...env, [name]: value })).toThrow(

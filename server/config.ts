@@ -1,5 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 
 import { number, object, string, ValidationError, type InferType } from 'yup';
 
@@ -26,8 +27,15 @@ export interface ServerConfig {
   google: { packageName: string; serviceAccount: ServiceAccount };
 }
 
+/** Fastify's names for the private address ranges. */
+const PRIVATE_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+
 /** A reverse proxy connects from a private address, and a client on the internet cannot. */
-export const DEFAULT_TRUSTED_PROXIES = 'loopback,linklocal,uniquelocal';
+export const DEFAULT_TRUSTED_PROXIES = PRIVATE_RANGE_NAMES.join(',');
+
+function isAddressRange(range: string): boolean {
+  return PRIVATE_RANGE_NAMES.includes(range) || isIP(range.replace(/\/\d+$/, '')) !== 0;
+}
 
 const requiredString = string().required('${path} is not set');
 const integer = number().typeError('${path} must be an integer').integer();
@@ -39,7 +47,11 @@ const settingsSchema = object({
   }),
   HOST: string().default('0.0.0.0'),
   PORT: integer.min(0).max(65_535).default(8787),
-  TRUSTED_PROXIES: string().default(DEFAULT_TRUSTED_PROXIES),
+  TRUSTED_PROXIES: string()
+    .default(DEFAULT_TRUSTED_PROXIES)
+    .test('ranges', '${path} must list IP addresses or CIDR ranges', (ranges) =>
+      ranges.split(',').every((range) => isAddressRange(range.trim())),
+    ),
   TOKEN_SECRET: requiredString.min(32),
   PRODUCT_ID: requiredString,
   APPLE_BUNDLE_ID: requiredString,
