@@ -3,11 +3,18 @@ import { useState } from 'react';
 import { useGuardedWrite } from '@/features/premium';
 import { useLibrary, type RecordDraft } from '@/shared/library/libraryStore';
 
+interface WritePlan {
+  drafts: readonly RecordDraft[];
+}
+
 interface BulkSave {
   /** From 0 to 1 during a save, otherwise null. */
   progress: number | null;
-  /** Resolves to whether `drafts` were saved. Past the free limit it opens Unlock first. */
-  saveDrafts: (drafts: readonly RecordDraft[]) => Promise<boolean>;
+  /**
+   * Resolves to the saved plan, or to null. Past the free limit it opens Unlock, and calls
+   * `createPlan` again after the purchase, since the library may have changed meanwhile.
+   */
+  savePlan: <Plan extends WritePlan>(createPlan: () => Plan) => Promise<Plan | null>;
 }
 
 export function useBulkSave(): BulkSave {
@@ -15,16 +22,20 @@ export function useBulkSave(): BulkSave {
   const runGuardedWrite = useGuardedWrite();
   const [progress, setProgress] = useState<number | null>(null);
 
-  async function saveDrafts(drafts: readonly RecordDraft[]): Promise<boolean> {
+  async function savePlan<Plan extends WritePlan>(createPlan: () => Plan): Promise<Plan | null> {
+    let plan: Plan | null = null;
     setProgress(0);
     try {
-      return await runGuardedWrite(() =>
-        library.saveRecords(drafts, (savedCount) => setProgress(savedCount / drafts.length)),
-      );
+      const isSaved = await runGuardedWrite(() => {
+        plan = createPlan();
+        const { drafts } = plan;
+        return library.saveRecords(drafts, (savedCount) => setProgress(savedCount / drafts.length));
+      });
+      return isSaved ? plan : null;
     } finally {
       setProgress(null);
     }
   }
 
-  return { progress, saveDrafts };
+  return { progress, savePlan };
 }

@@ -24,7 +24,7 @@ export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
   const library = useLibrary();
   const { showNotice } = useNotices();
-  const { progress, saveDrafts } = useBulkSave();
+  const { progress, savePlan } = useBulkSave();
   const isLibraryEmpty = useLibraryState(
     ({ isLoaded, setlists, customKits }) => isLoaded && setlists.length + customKits.length === 0,
   );
@@ -52,8 +52,8 @@ export function BackupSettings(): ReactNode {
       setIsRestoring(true);
       const { records, invalidCount } = await parseBackup(file.bytes);
       await library.loadResult;
-      const plan = planRestore(records, library);
-      if (await saveDrafts(plan.drafts)) setSummary({ ...plan, invalidCount });
+      const plan = await savePlan(() => planRestore(records, library));
+      if (plan) setSummary({ ...plan, invalidCount });
     } catch (error) {
       showNotice(createErrorNotice(error, 'transfer.errors.readFailed'));
     } finally {

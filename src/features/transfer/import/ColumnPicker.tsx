@@ -72,7 +72,7 @@ export function ColumnPicker({ table, onChange }: ColumnPickerProps): ReactNode 
         key={columnIndex}
         role="radio"
         aria-checked={isSelected}
-        selected={isSelected}
+        titleColor={isSelected ? 'brassText' : 'text'}
         title={getColumnLabel(columnIndex)}
         subtitle={sampleText}
         numberOfLines={1}
@@ -82,19 +82,14 @@ export function ColumnPicker({ table, onChange }: ColumnPickerProps): ReactNode 
     );
   }
 
-  const assignments = FIELDS.map((field) =>
-    t('transfer.columns.assignment', {
-      field: t(FIELD_LABEL_KEYS[field]),
-      column: getColumnLabel(columns[field]),
-    }),
-  );
+  const usedColumns = FIELDS.flatMap((field) => columns[field] ?? []);
   return (
     <>
       <Card>
         <ListRow
           icon={Columns3}
           title={t('transfer.columns.title')}
-          subtitle={assignments.join(' · ')}
+          subtitle={usedColumns.map(getColumnLabel).join(' · ')}
           chevron
           onPress={() => setIsOpen(true)}
         />
@@ -122,4 +117,5 @@ export function ColumnPicker({ table, onChange }: ColumnPickerProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ options: { marginHorizontal: -SPACING.edge } });
+// Cancels the rows' own padding, so that they align with the title.
+const styles = StyleSheet.create({ options: { marginHorizontal: -SPACING.lg } });

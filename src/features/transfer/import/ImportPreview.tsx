@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
@@ -12,6 +13,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { useLibraryState } from '@/shared/library/libraryStore';
 import { LIBRARY_CAPACITY } from '@/shared/library/limits';
+import { SPACING } from '@/shared/theme/tokens';
 
 import { ColumnPicker } from './ColumnPicker';
 import { FreeLimitCard } from './FreeLimitCard';
@@ -50,8 +52,8 @@ export function ImportPreview({ songList, setlistId, onStartOver }: ImportPrevie
     ? () => saveRows(selectedRows, setlist.name)
     : nameForm.handleSubmit(({ name }) => saveRows(selectedRows, name));
 
-  const subtitle = (
-    <>
+  const summary = (
+    <View style={styles.summary}>
       <Text color="muted">{t('transfer.preview.songCount', { count: songRows.length })}</Text>
       {warningRows.length > 0 && (
         <StatusChip
@@ -64,7 +66,7 @@ export function ImportPreview({ songList, setlistId, onStartOver }: ImportPrevie
           onPress={() => setShowsWarningsOnly(!isFiltered)}
         />
       )}
-    </>
+    </View>
   );
   const footer = (
     <>
@@ -92,12 +94,12 @@ export function ImportPreview({ songList, setlistId, onStartOver }: ImportPrevie
   return (
     <Screen
       title={t('transfer.preview.title')}
-      subtitle={subtitle}
       actions={!isSaving && <StartOverButton hasEdits={hasEdits} onStartOver={onStartOver} />}
       footer={footer}
       scrollable={false}
     >
       <PreviewList rows={isFiltered ? warningRows : rows} onEdit={editRow}>
+        {summary}
         {setlist ? (
           <Text color="muted">{t('transfer.preview.destination', { name: setlist.name })}</Text>
         ) : (
@@ -114,3 +116,7 @@ export function ImportPreview({ songList, setlistId, onStartOver }: ImportPrevie
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});

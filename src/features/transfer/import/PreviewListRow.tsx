@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,32 +60,43 @@ export const PreviewListRow = memo(function PreviewListRow({
         onPress={() => onOpen(index)}
         style={styles.content}
       >
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color={textColor}>
-            {song.name}
-          </Text>
-          {!isHeading && (
-            <Text variant="caption" color="muted">
-              {signature}
-              {song.tempoUnit !== 'quarter' && ` · ${t(`music.tempoUnits.${song.tempoUnit}`)}`}
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" color={textColor}>
+              {song.name}
             </Text>
+            {!isHeading && (
+              <Text variant="caption" color="muted">
+                {signature}
+                {song.tempoUnit !== 'quarter' && ` · ${t(`music.tempoUnits.${song.tempoUnit}`)}`}
+              </Text>
+            )}
+          </View>
+          {!isHeading && (
+            <>
+              <Text variant="subheading" color={textColor} tabular maxScale={1.3}>
+                {bpm}
+              </Text>
+              <Icon icon={Pencil} color="muted" size={16} />
+            </>
           )}
-          {flags.map((flag, flagIndex) => (
-            <Text key={flagIndex} variant="caption" color={isWarning(flag) ? 'brassText' : 'muted'}>
+        </View>
+        {flags.map((flag, flagIndex) => (
+          <View key={flagIndex} style={styles.flag}>
+            {isWarning(flag) && <Icon icon={TriangleAlert} color="brassText" size={14} />}
+            <Text
+              variant="caption"
+              color={isWarning(flag) ? 'brassText' : 'muted'}
+              style={styles.texts}
+            >
               {t(`transfer.flags.${flag.code}`, {
                 text: truncateText(flag.text ?? ''),
                 bpm,
                 signature,
               })}
             </Text>
-          ))}
-        </View>
-        {flags.some(isWarning) && <Icon icon={TriangleAlert} color="brassText" size={18} />}
-        {!isHeading && (
-          <Text variant="subheading" color={textColor} tabular>
-            {bpm}
-          </Text>
-        )}
+          </View>
+        ))}
       </Touchable>
     </View>
   );
@@ -106,13 +118,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.idle,
   },
   checkboxSelected: { borderColor: colors.brass, backgroundColor: colors.brass },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-    paddingRight: SPACING.lg,
-  },
+  content: { flex: 1, gap: 2, paddingVertical: SPACING.md, paddingRight: SPACING.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  flag: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   texts: { flex: 1 },
 }));

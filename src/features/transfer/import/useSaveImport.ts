@@ -23,7 +23,7 @@ export function useSaveImport(existingSetlist: Setlist | undefined): SaveImport 
   const library = useLibrary();
   const playback = usePlayback();
   const { showNotice } = useNotices();
-  const { progress, saveDrafts } = useBulkSave();
+  const { progress, savePlan } = useBulkSave();
   const { discardDialog, allowLeaving } = useDiscardGuard(progress === null);
   // Every id derives from this one, so a double tap or a retry after a failure adds no duplicates.
   const [importId] = useState(library.createRecordId);
@@ -47,7 +47,8 @@ export function useSaveImport(existingSetlist: Setlist | undefined): SaveImport 
       setlistId,
     }));
     const [firstDraft] = presetDrafts;
-    if (!firstDraft || !(await saveDrafts([...setlistDrafts, ...presetDrafts]))) return;
+    const savedPlan = await savePlan(() => ({ drafts: [...setlistDrafts, ...presetDrafts] }));
+    if (!savedPlan || !firstDraft) return;
 
     showNotice({
       messageKey: 'transfer.preview.imported',
