@@ -2,6 +2,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -10,7 +11,6 @@ import { Section } from '@/components/Section';
 import { usePlayback } from '@/features/playback';
 import { useGuardedWrite } from '@/features/premium';
 import { useLibrary, useLibraryState, type PresetDraft } from '@/shared/library/libraryStore';
-import { useNotices } from '@/shared/notices/noticeStore';
 import { createThemedStyles } from '@/shared/theme/theme';
 import { RADIUS } from '@/shared/theme/tokens';
 
@@ -43,7 +43,6 @@ function SavePresetDialog({ onClose }: { onClose: () => void }): ReactNode {
   const library = useLibrary();
   const playback = usePlayback();
   const runGuardedWrite = useGuardedWrite();
-  const { showNotice } = useNotices();
   const setlists = useLibraryState((state) => state.setlists);
   const isLocked = useIsAddingLocked('preset');
 
@@ -77,7 +76,8 @@ function SavePresetDialog({ onClose }: { onClose: () => void }): ReactNode {
     if (!(await runGuardedWrite(() => library.saveRecords(drafts)))) return;
 
     playback.setActivePreset(library.findRecord(draft) ?? null);
-    showNotice({ messageKey: 'songs.saveAs.saved', values: { setlist: setlist.name } });
+    // The song strip shows the result, and a toast would cover it.
+    AccessibilityInfo.announceForAccessibility(t('songs.added', { name }));
     onClose();
   }
 

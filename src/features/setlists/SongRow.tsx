@@ -17,8 +17,8 @@ import { SPACING } from '@/shared/theme/tokens';
 import type { RecordRowProps } from './list/ReorderableRecordList';
 import { useSongSummary } from './useSongSummary';
 
-/** At the default text size. In a narrower window the tempo joins the subtitle. */
-const MIN_WIDTH_FOR_TEMPO_COLUMN = 360;
+/** In a narrower window, or with larger text, the tempo joins the subtitle. */
+const TEMPO_COLUMN = { minWindowWidth: 360, maxFontScale: 1.2 };
 
 /** A press loads the song and returns to the metronome. */
 export function SongRow({ record: preset, index, actions }: RecordRowProps<Preset>): ReactNode {
@@ -30,7 +30,8 @@ export function SongRow({ record: preset, index, actions }: RecordRowProps<Prese
   const playback = usePlayback();
   const isActive = usePlaybackState((state) => state.activePreset?.id === preset.id);
   const { feel, tempoAndFeel } = useSongSummary(preset, preset.trainer !== null);
-  const hasTempoColumn = width / fontScale >= MIN_WIDTH_FOR_TEMPO_COLUMN;
+  const hasTempoColumn =
+    width >= TEMPO_COLUMN.minWindowWidth && fontScale <= TEMPO_COLUMN.maxFontScale;
   const label = `${preset.name}, ${tempoAndFeel}`;
 
   function loadSong(): void {

@@ -31,7 +31,8 @@ export function useSongChangeActions(preset: Preset): SheetAction[] {
 
   if (!isChanged) return [];
   return [
-    { label: t('songs.strip.revert'), icon: Undo, onPress: () => playback.loadPreset(preset) },
     { label: t('songs.strip.update'), icon: Check, onPress: () => void updateSong() },
+    // Last, so that a press that just misses Next does not overwrite the song.
+    { label: t('songs.strip.revert'), icon: Undo, onPress: () => playback.loadPreset(preset) },
   ];
 }

@@ -1,29 +1,23 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { object, type InferType } from 'yup';
 
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { IconButton } from '@/components/IconButton';
-import { PlayButton } from '@/components/music/PlayButton';
 import { NameField } from '@/components/NameField';
 import { useDiscardGuard } from '@/components/overlays/useDiscardGuard';
-import { Screen } from '@/components/Screen';
 import { usePlayback } from '@/features/playback';
 import { useGuardedWrite } from '@/features/premium';
 import { useLibrary } from '@/shared/library/libraryStore';
 import { DEFAULT_CLICK_SETTINGS, pickClickSettings } from '@/shared/music/clickSettings';
+import { useNotices } from '@/shared/notices/noticeStore';
 import { clickSettingsSchema, trainerConfigSchema } from '@/shared/records/clickSchemas';
 import { nameSchema } from '@/shared/records/fieldSchemas';
 import type { Preset } from '@/shared/records/records';
-import { SPACING } from '@/shared/theme/tokens';
 
 import { ClickFields } from './ClickFields';
+import { EditorFrame } from './EditorFrame';
 import { TrainerFields } from './TrainerFields';
 import { useAudition } from './useAudition';
 import { useIsAddingLocked } from '../freeTier';
@@ -51,6 +45,7 @@ export function PresetForm({ setlistId, initialPreset }: PresetFormProps): React
   const playback = usePlayback();
   const runGuardedWrite = useGuardedWrite();
   const deleteSong = useDeleteSong();
+  const { showNotice } = useNotices();
   // One id for the form's lifetime, so that a repeated Save writes the same record.
   const [id] = useState(() => initialPreset?.id ?? library.createRecordId());
   const [isDeleting, setIsDeleting] = useState(false);
@@ -70,7 +65,7 @@ export function PresetForm({ setlistId, initialPreset }: PresetFormProps): React
   const { dirtyFields, errors, isDirty, isSubmitting } = formState;
   const { field: clickField } = useController({ control, name: 'click' });
   const { field: trainerField } = useController({ control, name: 'trainer' });
-  const { isPlaying, toggleAudition } = useAudition(clickField.value);
+  const audition = useAudition(clickField.value);
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
 
   function closeEditor(): void {
@@ -89,6 +84,8 @@ export function PresetForm({ setlistId, initialPreset }: PresetFormProps): React
     if (savedPreset && isSoundChanged && playback.getState().activePreset?.id === id) {
       playback.loadPreset(savedPreset);
     }
+    // A new song is appended, which is out of view in a long setlist.
+    if (!initialPreset) showNotice({ messageKey: 'songs.added', values: { name } });
     closeEditor();
   }
 
@@ -98,49 +95,25 @@ export function PresetForm({ setlistId, initialPreset }: PresetFormProps): React
     else setIsDeleting(false);
   }
 
+  function findFormError(): string | undefined {
+    if (errors.trainer) return t('songs.editor.trainerInvalid');
+    const isDeletedElsewhere = initialPreset && !isStored && !isDeleting;
+    return isDeletedElsewhere ? t('songs.editor.deletedElsewhere') : undefined;
+  }
+
   return (
-    <Screen
+    <EditorFrame
       title={initialPreset ? t('songs.editor.editTitle') : t('songs.editor.newTitle')}
-      actions={
-        initialPreset && (
-          <IconButton
-            icon={Trash}
-            color="danger"
-            label={t('songs.editor.delete')}
-            onPress={() => void deleteAndClose()}
-          />
-        )
-      }
-      footer={
-        <>
-          {errors.trainer && <FieldError message={t('songs.editor.trainerInvalid')} />}
-          {initialPreset && !isStored && !isDeleting && (
-            <FieldError message={t('songs.editor.deletedElsewhere')} />
-          )}
-          <View style={styles.buttons}>
-            <PlayButton
-              isPlaying={isPlaying}
-              label={isPlaying ? t('common.stop') : t('songs.editor.play')}
-              variant="secondary"
-              size="regular"
-              onPress={toggleAudition}
-              style={styles.playButton}
-            />
-            <Button
-              label={t('common.save')}
-              variant="primary"
-              locked={isAddingLocked && !isStored}
-              busy={isSubmitting}
-              onPress={() => void handleSubmit(saveSong)()}
-              style={styles.saveButton}
-            />
-          </View>
-        </>
-      }
+      error={findFormError()}
+      audition={audition}
+      isSaveLocked={isAddingLocked && !isStored}
+      isSaving={isSubmitting}
+      onSave={() => void handleSubmit(saveSong)()}
+      onDelete={initialPreset && (() => void deleteAndClose())}
     >
       <NameField control={control} name="name" autoFocus={!initialPreset} />
       <ClickFields
-        isPlaying={isPlaying}
+        isPlaying={audition.isPlaying}
         click={clickField.value}
         onChange={(changes) => clickField.onChange({ ...getValues('click'), ...changes })}
       />
@@ -150,12 +123,6 @@ export function PresetForm({ setlistId, initialPreset }: PresetFormProps): React
         onChange={trainerField.onChange}
       />
       {discardDialog}
-    </Screen>
+    </EditorFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  playButton: { flexGrow: 1, minWidth: '36%' },
-  saveButton: { flexGrow: 4 },
-});

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { usePlayback, usePlaybackState } from '@/features/playback';
 import type { ClickSettings } from '@/shared/music/clickSettings';
 
-interface DraftAudition {
+export interface DraftAudition {
   isPlaying: boolean;
   toggleAudition: () => void;
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
@@ -41,20 +41,30 @@ export function SearchableRecordList<Item extends Setlist | Preset>({
     />
   );
 
+  const buttons = isSearching ? (
+    <Button label={t('setlists.list.clearSearch')} onPress={() => setSearchText('')} />
+  ) : (
+    children
+  );
+
   return (
     <View style={[styles.body, hasSidePane && styles.twoPanes]}>
       <View style={[styles.listPane, hasSidePane && styles.fill]}>
         {!hasSidePane && searchField}
         <ReorderableRecordList query={query} {...listProps} />
       </View>
-      <View style={hasSidePane && styles.sidePane}>
-        {hasSidePane && searchField}
-        {isSearching ? (
-          <Button label={t('setlists.list.clearSearch')} onPress={() => setSearchText('')} />
-        ) : (
-          children
-        )}
-      </View>
+      {hasSidePane ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.sidePane}
+          contentContainerStyle={styles.sideContent}
+        >
+          {searchField}
+          {buttons}
+        </ScrollView>
+      ) : (
+        buttons
+      )}
     </View>
   );
 }
@@ -64,5 +74,6 @@ const styles = StyleSheet.create({
   twoPanes: { flexDirection: 'row' },
   fill: { flex: 1 },
   listPane: { flexShrink: 1, gap: SPACING.md },
-  sidePane: { width: '34%', gap: SPACING.sm },
+  sidePane: { flexGrow: 0, width: '34%' },
+  sideContent: { gap: SPACING.sm },
 });
