@@ -1,5 +1,5 @@
 // Stands in for AudioManager and PlaybackNotificationManager of react-native-audio-api 0.13.6,
-// following its Objective-C or Kotlin source for the platform of the Jest project.
+// following its Objective-C or Kotlin source, patches/ included, for the Jest project's platform.
 import { Platform } from 'react-native';
 
 const IOS_DEFAULT_CONTROLS = [
@@ -17,8 +17,6 @@ const createInitialState = () => ({
   sessionOptions: null,
   isSessionActive: false,
   isObservingInterruptions: false,
-  /** iOS refuses to activate a session during a call. */
-  isCallActive: false,
   /** Android: the type of the audio focus that the app holds. */
   focusType: null,
   /** The notification's metadata, or null while it is hidden. */
@@ -72,9 +70,7 @@ export const AudioManager = {
     if (isIos) state.sessionOptions = options;
   },
   async setAudioSessionActivity(isActive) {
-    if (!isIos) return;
-    if (isActive && state.isCallActive) throw new Error('Failed to set audio session active state');
-    state.isSessionActive = isActive;
+    if (isIos) state.isSessionActive = isActive;
   },
   observeAudioInterruptions(focusType) {
     if (isIos) state.isObservingInterruptions = Boolean(focusType);
@@ -106,18 +102,21 @@ export const audioSystem = {
     subscriptions.clear();
   },
   beginCall() {
-    Object.assign(state, { isCallActive: true, isSessionActive: false });
+    state.isSessionActive = false;
     emitInterruption({ type: 'began', shouldResume: false });
   },
   endCall() {
-    state.isCallActive = false;
     emitInterruption({ type: 'ended', shouldResume: true });
   },
   playNotificationSound() {
     if (state.focusType !== null) emitEvent('duck');
   },
-  changeRoute(reason) {
-    if (isIos) emitEvent('routeChange', { reason });
+  connectHeadphones() {
+    if (isIos) emitEvent('routeChange', { reason: 'NewDeviceAvailable' });
+  },
+  disconnectHeadphones() {
+    if (isIos) emitEvent('routeChange', { reason: 'OldDeviceUnavailable' });
+    else emitEvent('playbackNotificationPause');
   },
   pressControl(control) {
     if (state.notification === null || !state.enabledControls.has(control)) {
@@ -125,7 +124,8 @@ export const audioSystem = {
     }
     emitEvent(`playbackNotification${control[0].toUpperCase()}${control.slice(1)}`);
   },
+  /** Only Android has this gesture. */
   dismissNotification() {
-    if (!isIos) emitEvent('playbackNotificationDismissed');
+    emitEvent('playbackNotificationDismissed');
   },
 };
