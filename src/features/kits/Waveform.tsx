@@ -5,7 +5,7 @@ import { useTheme } from '@/shared/theme/theme';
 import type { ColorName } from '@/shared/theme/tokens';
 
 export const WAVEFORM_WIDTH = 52;
-const HEIGHT = 40;
+const HEIGHT = 36;
 const LINE_WIDTH = 2;
 
 interface WaveformProps {
@@ -17,11 +17,10 @@ interface WaveformProps {
 export function Waveform({ peaks, color }: WaveformProps): ReactNode {
   const { colors } = useTheme();
   const lineSpacing = WAVEFORM_WIDTH / peaks.length;
-  const path = peaks
-    .map(
-      (peak, index) =>
-        `M${(index + 0.5) * lineSpacing} ${((1 - peak) * HEIGHT) / 2}v${peak * HEIGHT}`,
-    )
+  // The square root keeps a quiet tail visible.
+  const lineHeights = peaks.map((peak) => Math.sqrt(peak) * HEIGHT);
+  const path = lineHeights
+    .map((height, index) => `M${(index + 0.5) * lineSpacing} ${(HEIGHT - height) / 2}v${height}`)
     .join('');
   return (
     <Svg aria-hidden width={WAVEFORM_WIDTH} height={HEIGHT}>

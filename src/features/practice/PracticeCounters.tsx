@@ -33,7 +33,7 @@ export function PracticeCounters(): ReactNode {
 function Counter({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible role="timer" aria-label={`${label} ${value}`} style={useStyles().counter}>
-      <Text variant="display" size={36} tabular>
+      <Text variant="display" size={34} tabular>
         {value}
       </Text>
       <Text variant="caption" color="muted" align="center" maxScale={1.3}>
@@ -44,7 +44,7 @@ function Counter({ label, value }: { label: string; value: string }): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', gap: 0 },
-  counter: { flexGrow: 1, alignItems: 'center', minWidth: '40%', maxWidth: '60%' },
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0 },
+  counter: { flex: 1, alignItems: 'center' },
   divider: { width: 1, backgroundColor: colors.line },
 }));

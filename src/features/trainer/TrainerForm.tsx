@@ -17,7 +17,7 @@ const FIELD_RULES = {
   startBpm: { min: MIN_BPM, max: MAX_BPM, fractionDigits: 1 },
   targetBpm: { min: MIN_BPM, max: MAX_BPM, fractionDigits: 1 },
   durationMin: TRAINER_RANGES.durationMin,
-  stepBpm: { ...TRAINER_RANGES.stepBpm, fractionDigits: 1, step: 0.5 },
+  stepBpm: { ...TRAINER_RANGES.stepBpm, fractionDigits: 1 },
   stepBars: TRAINER_RANGES.stepBars,
 } as const;
 
@@ -25,6 +25,12 @@ const FIELDS_BY_MODE = {
   smooth: ['startBpm', 'targetBpm', 'durationMin'],
   step: ['startBpm', 'targetBpm', 'stepBpm', 'stepBars'],
 } as const;
+
+function getIncrement(field: keyof typeof FIELD_RULES, value: number): number {
+  if (field !== 'stepBpm') return 1;
+  // Halves from the minimum of 0.1 would never reach a whole number.
+  return value < 0.5 ? 0.1 : 0.5;
+}
 
 interface TrainerFormProps {
   config: TrainerConfig;
@@ -59,6 +65,7 @@ export function TrainerForm({
               {...FIELD_RULES[field]}
               label={t(`trainer.fields.${field}`)}
               value={config[field]}
+              step={getIncrement(field, config[field])}
               error={field === 'targetBpm' && !isValid ? t('trainer.targetEqualsStart') : undefined}
               commitsWhileTyping={commitsWhileTyping}
               onChange={(value) => onChange({ ...config, [field]: value })}

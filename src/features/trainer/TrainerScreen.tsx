@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Power from 'lucide-react-native/icons/power';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +71,7 @@ export function TrainerScreen(): ReactNode {
             label={t('trainer.unlock')}
             variant="primary"
             size="large"
-            locked
+            icon={Lock}
             onPress={() => void requestUnlock('trainer')}
           />
         )
