@@ -6,7 +6,7 @@ import { ApiError } from '../apiError';
 export type RunQuery = <Row extends QueryResultRow>(query: QueryConfig) => Promise<Row[]>;
 
 /** A connection pool that reports every failed query as `databaseUnavailable`. */
-export interface Database {
+interface Database {
   runQuery: RunQuery;
   runTransaction<Result>(callback: (runQuery: RunQuery) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

@@ -9,7 +9,7 @@ import type {
   SessionResponse,
 } from '@/shared/records/syncProtocol';
 
-export interface ApiClient {
+interface ApiClient {
   /** Resolves for every status. The other members reject unless the status is 200. */
   http: AxiosInstance;
   pushRecords: (records: unknown[]) => Promise<PushResult[]>;

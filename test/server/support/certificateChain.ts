@@ -14,7 +14,7 @@ interface Identity {
   certificate: Buffer;
 }
 
-export interface CertificateChain {
+interface CertificateChain {
   rootCertificate: Buffer;
   signTransaction: (transaction: JWTPayload) => Promise<string>;
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { createCertificateChain, generatePrivateKeyPem } from './certificateChain';
 
-export interface ServerSettings {
+interface ServerSettings {
   env: Record<string, string> & { TOKEN_SECRET: string };
   /** Writes into the credentials directory, and returns the file's path. */
   writeFile: (name: string, content: string | Buffer) => string;
