@@ -21,8 +21,7 @@ const SMOOTH_RAMP = {
 let script: string;
 
 test.beforeAll(() => {
-  const entryPath = path.join(__dirname, 'support/inPage/offlineRender.ts');
-  script = bundleForPage(entryPath, { globalName: 'offlineRender' });
+  script = bundleForPage(path.join(__dirname, 'support/inPage/offlineRender.ts'));
 });
 
 /** Renders the real engine and kits in an offline context, with the page's timers frozen. */
@@ -31,7 +30,7 @@ async function renderScenario(page: Page, scenario: Partial<Scenario>): Promise<
   await page.goto('about:blank');
   await freezeTimers(page);
   await page.addScriptTag({ content: script });
-  return page.evaluate((input) => window.offlineRender.renderScenario(input), {
+  return page.evaluate((input) => window.renderScenario(input), {
     sampleRate: SAMPLE_RATE,
     ...scenario,
   });

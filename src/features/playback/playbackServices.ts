@@ -1,6 +1,6 @@
 import type { AudioContext } from 'react-native-audio-api';
 
-import type { DeviceStatusStore } from '@/shared/device/deviceStatus';
+import type { DeviceStatus } from '@/shared/device/deviceStatus';
 import type { KitSounds, SoundRef } from '@/shared/music/kits';
 import type { ShowNotice } from '@/shared/notices/noticeStore';
 import type { Settings } from '@/shared/settings/settings';
@@ -44,7 +44,7 @@ export interface AudioBackend {
 export interface PlaybackServices {
   storage: DocumentStorage;
   settings: ReadonlyStore<Pick<Settings, 'volumePercent' | 'latencyOffsetMs'>>;
-  deviceStatus: DeviceStatusStore;
+  deviceStatus: ReadonlyStore<Pick<DeviceStatus, 'isForeground'>>;
   premium: ReadonlyStore<{ isPremium: boolean }>;
   soundBank: SoundBank;
   audioSession: AudioSession;

@@ -54,7 +54,7 @@ async function togglePlayback(playback: PlaybackStore): Promise<void> {
 }
 
 /** Renders through the audio library faster than real time. Each pause is one heartbeat. */
-export async function renderScenario(
+async function renderScenario(
   scenario: Scenario,
   afterTick?: (timeSec: number) => Promise<void>,
 ): Promise<Rendering> {
@@ -92,3 +92,11 @@ export async function renderScenario(
   const onsetFrames = findOnsetFrames((await rendering).getChannelData(0), sampleRate);
   return { onsetFrames, toggleFrames, finalStatus: playback.getState().status };
 }
+
+declare global {
+  interface Window {
+    renderScenario: typeof renderScenario;
+  }
+}
+
+window.renderScenario = renderScenario;
