@@ -18,7 +18,7 @@ import { SPACING } from '@/shared/theme/tokens';
 
 import { KitRow } from './KitRow';
 import { useKitOptions, type KitOption } from './useKitOptions';
-import { WAVEFORM_WIDTH } from './Waveform';
+import { WaveformSlot } from './WaveformSlot';
 
 export function KitsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,9 +68,9 @@ export function KitsScreen(): ReactNode {
               title={t('kits.mixAndMatch')}
               subtitle={t('kits.mixAndMatchDetail')}
               leading={
-                <View style={styles.mixIcon}>
+                <WaveformSlot>
                   <Icon icon={SlidersHorizontal} color="brassText" />
-                </View>
+                </WaveformSlot>
               }
               locked={!isPremium}
               chevron
@@ -83,7 +83,4 @@ export function KitsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  kits: { gap: SPACING.lg },
-  mixIcon: { alignItems: 'center', width: WAVEFORM_WIDTH },
-});
+const styles = StyleSheet.create({ kits: { gap: SPACING.lg } });

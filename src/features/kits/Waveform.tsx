@@ -4,7 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/shared/theme/theme';
 import type { ColorName } from '@/shared/theme/tokens';
 
-export const WAVEFORM_WIDTH = 52;
+import { WAVEFORM_WIDTH, WaveformSlot } from './WaveformSlot';
+
 const HEIGHT = 36;
 const LINE_WIDTH = 2;
 
@@ -23,8 +24,10 @@ export function Waveform({ peaks, color }: WaveformProps): ReactNode {
     .map((height, index) => `M${(index + 0.5) * lineSpacing} ${(HEIGHT - height) / 2}v${height}`)
     .join('');
   return (
-    <Svg aria-hidden width={WAVEFORM_WIDTH} height={HEIGHT}>
-      <Path d={path} stroke={colors[color]} strokeWidth={LINE_WIDTH} strokeLinecap="round" />
-    </Svg>
+    <WaveformSlot>
+      <Svg width={WAVEFORM_WIDTH} height={HEIGHT}>
+        <Path d={path} stroke={colors[color]} strokeWidth={LINE_WIDTH} strokeLinecap="round" />
+      </Svg>
+    </WaveformSlot>
   );
 }

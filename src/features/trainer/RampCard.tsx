@@ -19,6 +19,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { RampChart } from './RampChart';
 import { getRampProgress, listRampPoints } from './rampProgress';
 
+const MAX_TEXT_SCALE = 1.4;
 const START_POSITION: RampPosition = { elapsedSec: 0, completedBarCount: 0 };
 
 /** The live tempo and progress of the ramp. It shows the start of `config` until it is armed. */
@@ -40,14 +41,17 @@ export function RampCard({ config, meter }: { config: TrainerConfig; meter: Mete
             color={remainingSec > 0 ? 'text' : 'brassText'}
             align="right"
             tabular
+            maxScale={MAX_TEXT_SCALE}
           >
             {remainingSec > 0
               ? t('trainer.timeLeft', { time: formatDuration(remainingSec) })
               : t('trainer.targetReached')}
           </Text>
           <View style={styles.countedNote}>
-            <TempoUnitIcon tempoUnit={meter.tempoUnit} color="muted" size={14} />
-            <Text variant="caption" color="muted" style={styles.shrink}>
+            <View>
+              <TempoUnitIcon tempoUnit={meter.tempoUnit} color="muted" size={14} />
+            </View>
+            <Text variant="caption" color="muted" maxScale={MAX_TEXT_SCALE} style={styles.shrink}>
               {t('trainer.countedNote', {
                 note: t(`music.tempoUnits.${meter.tempoUnit}`),
                 signature: formatTimeSignature(meter),
@@ -63,10 +67,10 @@ export function RampCard({ config, meter }: { config: TrainerConfig; meter: Mete
       />
       <ProgressBar label={t('trainer.progress')} progress={fraction} />
       <View style={styles.row}>
-        <Text variant="label" color="muted">
+        <Text variant="label" color="muted" maxScale={MAX_TEXT_SCALE}>
           {t('music.bpmValue', { bpm: formatBpm(config.startBpm) })}
         </Text>
-        <Text variant="label" color="muted">
+        <Text variant="label" color="muted" maxScale={MAX_TEXT_SCALE}>
           {t('music.bpmValue', { bpm: formatBpm(config.targetBpm) })}
         </Text>
       </View>

@@ -27,6 +27,7 @@ export function DeleteKitButton({ kit, onDeleted }: DeleteKitButtonProps): React
     <>
       <IconButton
         icon={Trash}
+        color="danger"
         label={t('kits.editor.delete')}
         onPress={() => setIsConfirming(true)}
       />
