@@ -54,7 +54,7 @@ export function TempoMarkingsSheet({ bpm, onSelect, onClose }: TempoMarkingsShee
               <Text variant="marking" size={20} color={color}>
                 {name}
               </Text>
-              <Text variant="caption" color={color} maxScale={1.5} tabular>
+              <Text variant="caption" color={color} maxScale={1.5}>
                 {t('music.bpmValue', { bpm: typicalBpm })}
               </Text>
             </View>

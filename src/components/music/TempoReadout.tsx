@@ -12,6 +12,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { FieldError } from '../FieldError';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useStationaryPress } from '../useStationaryPress';
 import { BpmText } from './BpmText';
 import { TempoUnitIcon } from './NoteIcons';
 import { TempoField } from './TempoField';
@@ -41,6 +42,8 @@ export function TempoReadout({
   const [bpmBeforeEdit, setBpmBeforeEdit] = useState<number | null>(null);
   const [correctedBpm, setCorrectedBpm] = useState<number | null>(null);
   const [showsMarkings, setShowsMarkings] = useState(false);
+  const markingPress = useStationaryPress(() => setShowsMarkings(true));
+  const numberPress = useStationaryPress(() => setBpmBeforeEdit(bpm));
   const markingName = findTempoMarking(bpm).name;
 
   // The range hint lasts until the tempo next changes.
@@ -62,7 +65,7 @@ export function TempoReadout({
     <View style={styles.readout}>
       <Touchable
         aria-label={t('music.openMarkings', { marking: markingName })}
-        onPress={() => setShowsMarkings(true)}
+        {...markingPress}
         style={styles.marking}
       >
         <Text variant="marking" color="brassText" size={Math.max(16, fontSize * 0.28)}>
@@ -72,7 +75,7 @@ export function TempoReadout({
       {bpmBeforeEdit === null ? (
         <Touchable
           aria-label={t('music.editTempo', { bpm: formatNumber(bpm, 1) })}
-          onPress={() => setBpmBeforeEdit(bpm)}
+          {...numberPress}
         >
           <BpmText bpm={bpm} size={fontSize} />
         </Touchable>

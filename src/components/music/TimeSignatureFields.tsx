@@ -93,16 +93,14 @@ export function TimeSignatureFields({ click, onChange }: ClickFormProps): ReactN
           />
         </Section>
       )}
-      {groupings.length > 0 && (
-        <Section title={t('music.grouping')}>
-          <SegmentedControl
-            label={t('music.grouping')}
-            options={groupings.map((value) => ({ value, label: value }))}
-            value={findGrouping(click.accents)}
-            onChange={(grouping) => onChange({ accents: getGroupingAccents(grouping) })}
-          />
-        </Section>
-      )}
+      <Section title={t('music.grouping')}>
+        <SegmentedControl
+          label={t('music.grouping')}
+          options={groupings.map((value) => ({ value, label: value }))}
+          value={findGrouping(click.accents)}
+          onChange={(grouping) => onChange({ accents: getGroupingAccents(grouping) })}
+        />
+      </Section>
     </>
   );
 }

@@ -18,7 +18,7 @@ export function HomeHeader({ isSingleRow }: { isSingleRow: boolean }): ReactNode
   const hasSong = useSongPosition() !== null;
 
   return (
-    <View style={styles.header}>
+    <View>
       <View style={styles.row}>
         <View style={styles.leading}>
           {isSingleRow && hasSong ? (
@@ -50,7 +50,6 @@ export function HomeHeader({ isSingleRow }: { isSingleRow: boolean }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   leading: { flex: 1 },
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -9,14 +9,15 @@ const NEXT_LEVEL: Record<BeatLevel, BeatLevel> = {
 
 /** The usual ways to divide a bar, by beats per bar. */
 const GROUPINGS: Record<number, string[]> = {
+  4: ['2+2'],
   5: ['3+2', '2+3'],
   6: ['3+3', '2+2+2'],
   7: ['2+2+3', '2+3+2', '3+2+2'],
   8: ['4+4', '3+3+2', '3+2+3'],
   9: ['3+3+3', '2+2+2+3'],
-  10: ['5+5', '3+3+2+2', '3+2+2+3'],
+  10: ['5+5', '3+3+2+2'],
   11: ['3+3+3+2', '2+2+3+2+2'],
-  12: ['3+3+3+3', '4+4+4', '3+3+2+2+2'],
+  12: ['3+3+3+3', '4+4+4'],
   13: ['3+3+3+2+2', '4+4+5'],
   14: ['7+7', '4+3+4+3'],
   15: ['3+3+3+3+3', '5+5+5'],
@@ -27,9 +28,9 @@ export function cycleBeatLevel(accents: readonly BeatLevel[], beatIndex: number)
   return accents.map((level, index) => (index === beatIndex ? NEXT_LEVEL[level] : level));
 }
 
-/** Lists groupings as musicians write them, such as `2+2+3`. */
+/** Lists groupings as musicians write them, such as `2+2+3`, starting with the undivided bar. */
 export function listGroupings(beatsPerBar: number): string[] {
-  return GROUPINGS[beatsPerBar] ?? [];
+  return [String(beatsPerBar), ...(GROUPINGS[beatsPerBar] ?? [])];
 }
 
 /** Accents the first beat of each group. */

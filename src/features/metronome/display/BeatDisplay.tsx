@@ -9,7 +9,7 @@ import { useSettingsState } from '@/shared/settings/settingsStore';
 import { CircleDisplay } from './CircleDisplay';
 import { PendulumDisplay } from './PendulumDisplay';
 
-const MIN_DISPLAY_HEIGHT = 168;
+const MIN_DISPLAY_HEIGHT = 160;
 
 /** Fills the free space with the circle or the pendulum, and the tempo controls. */
 export function BeatDisplay({ pulse }: { pulse: BeatPulse }): ReactNode {

@@ -1,6 +1,7 @@
 import type { Size } from '@/components/useMeasuredSize';
 
 const MAX_DIAMETER = 560;
+const MAX_WIDTH_RATIO = 0.94;
 const BUTTON_CLEARANCE = 8;
 const DIAMETER_STEP = 2;
 
@@ -13,7 +14,7 @@ interface DialLayout {
 
 /** Finds the largest dial that fits `area` without touching the step buttons. */
 export function fitDial(area: Size): DialLayout {
-  let diameter = Math.min(area.width, area.height, MAX_DIAMETER);
+  let diameter = Math.min(area.width * MAX_WIDTH_RATIO, area.height, MAX_DIAMETER);
   const buttonSize = diameter < 240 ? 48 : 56;
   const frame = {
     width: Math.min(area.width, diameter + 2 * buttonSize),

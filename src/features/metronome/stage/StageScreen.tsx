@@ -48,7 +48,7 @@ export function StageScreen(): ReactNode {
       <StageHeader />
       <View style={[styles.main, hasTwoPanes && styles.mainRow]}>
         <View style={hasTwoPanes && styles.titlesInRow}>
-          <Text role="heading" variant="display" size={48 * scale} numberOfLines={2}>
+          <Text role="heading" variant="title" size={46 * scale} maxScale={1} numberOfLines={2}>
             {song?.preset.name ?? findTempoMarking(click.bpm).name}
           </Text>
           <Text
