@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+import { test as base, expect, getButton, openApp } from './support/app';
+import { startSyncServer, type SyncServer } from '../support/syncServer';
+
+const test = base.extend<{ server: SyncServer; tablet: Page }>({
+  server: async ({}, runTest) => {
+    const server = await startSyncServer({ storage: 'postgres' });
+    await runTest(server);
+    await server.stop();
+  },
+  tablet: async ({ browser }, runTest) => {
+    const context = await browser.newContext();
+    await runTest(await context.newPage());
+    await context.close();
+  },
+});
+
+const getSyncSwitch = (page: Page) => page.getByRole('switch', { name: /^Sync across devices/ });
+
+async function openWithSync(page: Page, server: SyncServer, { sample = false } = {}) {
+  const query = { account: 'anna', syncPort: new URL(server.url).port };
+  await openApp(page, { path: '/settings', tier: 'premium', sample, query });
+  await getSyncSwitch(page).click();
+  await expect(page.getByText('Up to date')).toBeVisible();
+}
+
+test('acceptance check 10: offline sync', async ({ page: phone, tablet, server }) => {
+  await openWithSync(phone, server, { sample: true });
+  await openWithSync(tablet, server);
+  await tablet.goto('/setlists');
+  await expect(getButton(tablet, 'Friday set')).toBeVisible();
+  await phone.goto('/setlists');
+  await getButton(phone, 'Options for Friday set').click();
+
+  await phone.context().setOffline(true);
+  await getButton(phone, 'Rename').click();
+  await phone.getByRole('textbox', { name: 'Name' }).fill('Saturday 🎷');
+  await getButton(phone.getByRole('dialog'), 'Save').click();
+  await expect(phone.getByText('Sync pending')).toBeVisible();
+
+  await phone.context().setOffline(false);
+  await expect(getButton(tablet, 'Saturday 🎷')).toBeVisible({ timeout: 60_000 });
+  await expect(phone.getByText('Sync pending')).toBeHidden();
+});
+
+test('after Delete cloud data, another device asks before it uploads', async ({
+  page: phone,
+  tablet,
+  server,
+}) => {
+  await openWithSync(phone, server, { sample: true });
+  await openWithSync(tablet, server);
+
+  await getButton(phone, 'Delete cloud data').click();
+  await getButton(phone.getByRole('dialog'), 'Delete').click();
+  await expect(getSyncSwitch(phone)).not.toBeChecked();
+
+  await getButton(tablet, 'Sync now').click();
+  await getButton(tablet, 'Merge and sync').click();
+  await expect(tablet.getByText('Up to date')).toBeVisible();
+});
