@@ -3,12 +3,7 @@ import type { Page } from '@playwright/test';
 import { test as base, expect, getButton, openApp } from './support/app';
 import { startSyncServer, type SyncServer } from '../support/syncServer';
 
-const test = base.extend<{ server: SyncServer; tablet: Page }>({
-  server: async ({}, runTest) => {
-    const server = await startSyncServer({ storage: 'postgres' });
-    await runTest(server);
-    await server.stop();
-  },
+const test = base.extend<{ tablet: Page }>({
   tablet: async ({ browser }, runTest) => {
     const context = await browser.newContext();
     await runTest(await context.newPage());
@@ -16,18 +11,26 @@ const test = base.extend<{ server: SyncServer; tablet: Page }>({
   },
 });
 
+let server: SyncServer;
+
+test.beforeEach(async () => {
+  server = await startSyncServer({ storage: 'postgres' });
+});
+
+test.afterEach(() => server.stop());
+
 const getSyncSwitch = (page: Page) => page.getByRole('switch', { name: /^Sync across devices/ });
 
-async function openWithSync(page: Page, server: SyncServer, { sample = false } = {}) {
+async function openWithSync(page: Page, { sample = false } = {}) {
   const query = { account: 'anna', syncPort: new URL(server.url).port };
   await openApp(page, { path: '/settings', tier: 'premium', sample, query });
   await getSyncSwitch(page).click();
   await expect(page.getByText('Up to date')).toBeVisible();
 }
 
-test('acceptance check 10: offline sync', async ({ page: phone, tablet, server }) => {
-  await openWithSync(phone, server, { sample: true });
-  await openWithSync(tablet, server);
+test('acceptance check 10: offline sync', async ({ page: phone, tablet }) => {
+  await openWithSync(phone, { sample: true });
+  await openWithSync(tablet);
   await tablet.goto('/setlists');
   await expect(getButton(tablet, 'Friday set')).toBeVisible();
   await phone.goto('/setlists');
@@ -47,10 +50,9 @@ test('acceptance check 10: offline sync', async ({ page: phone, tablet, server }
 test('after Delete cloud data, another device asks before it uploads', async ({
   page: phone,
   tablet,
-  server,
 }) => {
-  await openWithSync(phone, server, { sample: true });
-  await openWithSync(tablet, server);
+  await openWithSync(phone, { sample: true });
+  await openWithSync(tablet);
 
   await getButton(phone, 'Delete cloud data').click();
   await getButton(phone.getByRole('dialog'), 'Delete').click();
