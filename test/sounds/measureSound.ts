@@ -5,7 +5,7 @@ import { applyKWeighting, applyPhoneSpeaker } from './filters';
 const LOUDNESS_WINDOW_SEC = 0.4;
 const LUFS_OFFSET = -0.691;
 
-export interface SoundMeasurement {
+interface SoundMeasurement {
   durationMs: number;
   peak: number;
   /** The absolute mean of the samples. */

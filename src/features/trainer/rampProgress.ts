@@ -17,7 +17,7 @@ export interface RampPoint {
   bpm: number;
 }
 
-export interface RampProgress {
+interface RampProgress {
   currentPoint: RampPoint;
   /** From 0 to 1. */
   fraction: number;
