@@ -4,7 +4,7 @@ import { createSyncStore } from '@/features/sync/createSyncStore';
 
 import { createMemoryBackend } from './memoryBackend';
 import { forwardRequest, type installSyncNetwork } from './syncNetwork';
-import { openTestLibrary } from './testLibrary';
+import { createSetlistDraft, openTestLibrary } from './testLibrary';
 
 /** Starts the real library and sync stores of one device. Pass its `backend` to restart it. */
 export async function startSyncDevice(
@@ -38,4 +38,24 @@ export async function startSyncDevice(
   };
   const sync = await createSyncStore({ ...services, syncUrl: hasSyncUrl ? url : null });
   return { ...services, sync, backend, connection };
+}
+
+/** The device is offline to its scheduler, so only `syncNow` makes requests. */
+export function startManualDevice(network, options = {}) {
+  return startSyncDevice(network, { isOnline: false, ...options });
+}
+
+export async function startSyncedDevice(
+  network,
+  drafts = [createSetlistDraft('gig')],
+  options = {},
+) {
+  const device = await startManualDevice(network, options);
+  await device.library.saveRecords(drafts);
+  await device.sync.syncNow();
+  return device;
+}
+
+export function listSetlistNames({ library }): string[] {
+  return library.getState().setlists.map(({ name }) => name);
 }

@@ -11,7 +11,7 @@ interface Response {
 }
 
 /** Sits between one device and the server. It throws to drop a request or a response. */
-export type Interceptor = (
+type Interceptor = (
   request: InternalAxiosRequestConfig,
   forward: () => Promise<Response>,
 ) => Promise<Response>;

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { getRecordKey } from '@/shared/library/storedRecord';
 import { MAX_CLOCK_SKEW_MS } from '@/shared/records/syncProtocol';
 
 import { selectIsPending } from './syncStore';
 import { createMemoryBackend } from '../../../test/doubles/memoryBackend';
-import { startSyncDevice } from '../../../test/doubles/syncDevice';
+import { startManualDevice } from '../../../test/doubles/syncDevice';
 import { forwardRequest, installSyncNetwork } from '../../../test/doubles/syncNetwork';
 import {
   createKitDraft,
@@ -15,6 +15,7 @@ import {
 } from '../../../test/doubles/testLibrary';
 
 const HOUR_MS = 3_600_000;
+const SIMULATION_TIMEOUT_MS = 180_000;
 
 // Few records, so that devices often change the same one.
 const DRAFTS = [
@@ -49,14 +50,12 @@ const clockSkewsMs = fc.array(fc.constantFrom(0, 240_000, -240_000, HOUR_MS, -24
   maxLength: 3,
 });
 
-/** Devices are offline to the scheduler, so they sync only when the simulation tells them to. */
 async function createSimulation(skewsMs) {
   const clock = { nowMs: Date.UTC(2027, 0, 1) };
   const network = installSyncNetwork(() => clock.nowMs);
   const startDevice = (index, backend) =>
-    startSyncDevice(network, {
+    startManualDevice(network, {
       backend,
-      isOnline: false,
       getNowMs: () => clock.nowMs + skewsMs[index],
     });
   const devices = await Promise.all(skewsMs.map((_, index) => startDevice(index)));
@@ -137,20 +136,27 @@ function assertOnlyOlderConcurrentEditsLost(edits, serverRecords) {
   expect(lostEdits).toEqual([]);
 }
 
-it('three devices converge, and lose only the older of two concurrent edits', async () => {
-  const steps = fc.array(step, { maxLength: 40, size: 'max' });
-  const property = fc.asyncProperty(clockSkewsMs, steps, async (skewsMs, steps) => {
-    const simulation = await createSimulation(skewsMs);
-    for (const step of steps) await simulation.runStep(step);
-    await simulation.settleDevices();
+it(
+  'three devices converge, and lose only the older of two concurrent edits',
+  async () => {
+    // Otherwise the poll timers of thousands of finished devices stay pending.
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const steps = fc.array(step, { maxLength: 40, size: 'max' });
+    const property = fc.asyncProperty(clockSkewsMs, steps, async (skewsMs, steps) => {
+      vi.clearAllTimers();
+      const simulation = await createSimulation(skewsMs);
+      for (const step of steps) await simulation.runStep(step);
+      await simulation.settleDevices();
 
-    const serverRecords = await simulation.network.listServerRecords();
-    for (const { library, sync } of simulation.devices) {
-      const records = [...library.getStoredRecords().values()].map(({ record }) => record);
-      expect(mapLiveRecords(records)).toEqual(mapLiveRecords(serverRecords));
-      expect(selectIsPending(sync.getState())).toBe(false);
-    }
-    assertOnlyOlderConcurrentEditsLost(simulation.edits, serverRecords);
-  });
-  await fc.assert(property, { numRuns: 1000, unbiased: true });
-});
+      const serverRecords = await simulation.network.listServerRecords();
+      for (const { library, sync } of simulation.devices) {
+        const records = [...library.getStoredRecords().values()].map(({ record }) => record);
+        expect(mapLiveRecords(records)).toEqual(mapLiveRecords(serverRecords));
+        expect(selectIsPending(sync.getState())).toBe(false);
+      }
+      assertOnlyOlderConcurrentEditsLost(simulation.edits, serverRecords);
+    });
+    await fc.assert(property, { numRuns: 1000, unbiased: true });
+  },
+  SIMULATION_TIMEOUT_MS,
+);

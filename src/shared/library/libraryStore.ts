@@ -10,8 +10,6 @@ import type {
 } from '../records/records';
 import { createStoreContext, type ReadonlyStore } from '../store/createStoreContext';
 
-export type { RecordCounts };
-
 export interface LibraryState {
   /** False until the stored records are read. The metronome does not wait for it; writes do. */
   isLoaded: boolean;

@@ -14,7 +14,7 @@ import type { DocumentStorage } from '../storage/documentStorage';
 export const RETAINED_TOMBSTONE_COUNT = 500;
 
 /** The stored records and their copy in memory, which changes only after the disk has. */
-export interface RecordTable {
+interface RecordTable {
   records: StoredRecords;
   /** Resolves to the number of records that could not be read. */
   loadKind: (kind: RecordKind) => Promise<number>;

@@ -10,12 +10,12 @@ export const MAX_ORDER = 2 ** 31 - 1;
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
 }
 
-export type NameError = 'empty' | 'tooLong' | 'invalidCharacter';
+type NameError = 'empty' | 'tooLong' | 'invalidCharacter';
 
 /** Validates a record name. Its length is counted in code points, after trimming. */
 export function findNameError(name: string): NameError | null {
