@@ -1,0 +1,54 @@
+import { enterTempo, expect, getButton, openApp, test } from './support/app';
+import { installAudioProbe, waitForOnsets } from './support/audioProbe';
+import { expectOnsetsAt, listGridTimes } from './support/expectOnsets';
+import { enterName, readStoredPresets, seedSetlist } from './support/setlists';
+
+test('a song written in the editor survives a restart and loads with a tap', async ({ page }) => {
+  const songName = '夜に駆ける 🎷 <b>live</b>';
+  await openApp(page, { path: '/setlists' });
+  await getButton(page, 'New setlist').click();
+  await enterName(page, 'Rehearsal');
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Add song').click();
+  await enterName(page, `  ${songName} `);
+  await enterTempo(page, '92.5');
+  await page.getByRole('radio', { name: '7/8' }).click();
+  await getButton(page, 'Beat 3, normal').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, songName).waitFor();
+
+  await page.reload();
+  await getButton(page, `${songName}, 92.5 BPM · 7/8`).click();
+
+  await expect(getButton(page, `${songName} Rehearsal · 1 of 1`)).toBeVisible();
+  await expect(getButton(page, 'Edit tempo, 92.5')).toBeVisible();
+  await expect(getButton(page, 'Beat 3, ghost')).toBeVisible();
+});
+
+test('an empty or 61-character name gets a message at the field', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Save as preset').click();
+  const dialog = page.getByRole('dialog');
+
+  await enterName(page, '   ');
+  await getButton(dialog, 'Save').click();
+  await expect(dialog.getByText('Enter a name.')).toBeVisible();
+
+  await enterName(page, 'a'.repeat(61));
+  await getButton(dialog, 'Save').click();
+  await expect(dialog.getByText('Use 60 characters or fewer.')).toBeVisible();
+  expect(await readStoredPresets(page)).toEqual([]);
+});
+
+test('the editor plays its draft at the unsaved tempo', async ({ page }) => {
+  await installAudioProbe(page);
+  await seedSetlist(page, ['Alpha']);
+  await openApp(page, { path: '/setlists/gig/song/song-0' });
+  await enterTempo(page, '240');
+
+  await getButton(page, 'Play').click();
+
+  const { onsets, sampleRate } = await waitForOnsets(page, 4);
+  const frames = onsets.slice(0, 4).map(({ frame }) => frame);
+  expectOnsetsAt(frames, sampleRate, listGridTimes(4, 0.25));
+});
