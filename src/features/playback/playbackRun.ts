@@ -12,6 +12,7 @@ import type { BeatEvent } from './playbackStore';
 
 /** Half a 60 Hz frame. A beat emitted this early is drawn on the frame nearest to its click. */
 const DISPLAY_LEAD_SEC = 0.008;
+const MAX_TIMER_DELAY_SEC = 1.5 * HEARTBEAT_INTERVAL_SEC;
 const MAX_LATENCY_SEC = LATENCY_OFFSET_MS_RANGE.max / 1000;
 
 interface RunListeners {
@@ -44,16 +45,18 @@ export function startPlaybackRun(
   const scheduler = startScheduler(context, clickSources, timeline);
   let beatTimer: ReturnType<typeof setTimeout> | undefined;
   let lastEmittedSequenceNumber = -1;
+  /** The time that displays show. It never decreases, even when the latency offset is raised. */
+  let displayTimeSec = -Infinity;
   let isStopped = false;
 
-  function getHeardTimeSec(): number {
-    return context.currentTime - settings.getState().latencyOffsetMs / 1000;
+  function readDisplayClockSec(): number {
+    return context.currentTime - settings.getState().latencyOffsetMs / 1000 + DISPLAY_LEAD_SEC;
   }
 
   function getPlayhead(): Playhead | null {
-    const timeSec = getHeardTimeSec();
-    const beat = timeline.findBeatAt(timeSec + DISPLAY_LEAD_SEC);
-    return beat ? { beat, timeSec } : null;
+    displayTimeSec = Math.max(displayTimeSec, readDisplayClockSec());
+    const beat = timeline.findBeatAt(displayTimeSec);
+    return beat ? { beat, timeSec: displayTimeSec - DISPLAY_LEAD_SEC } : null;
   }
 
   /** Only the current beat is emitted, so a stall is not followed by a burst of cues. */
@@ -63,20 +66,26 @@ export function startPlaybackRun(
     listeners.onBeat(createBeatEvent(beat, timeSec));
   }
 
-  /** Heartbeats are too far apart to time a display, so a timer adds a tick on the next beat. */
-  function armBeatTimer(afterSec: number): void {
+  /** Heartbeats are too far apart to time a display, so a timer covers the last of the wait. */
+  function armBeatTimer(): void {
     clearTimeout(beatTimer);
-    const nextBeat = timeline.findBeatAfter(afterSec);
-    if (!nextBeat) return;
-    const delaySec = nextBeat.startSec - DISPLAY_LEAD_SEC - getHeardTimeSec();
-    if (delaySec > 2 * HEARTBEAT_INTERVAL_SEC || context.state !== 'running') return;
-    beatTimer = setTimeout(handleTick, Math.max(0, Math.ceil(delaySec * 1000)));
+    const beatSec = timeline.findBeatAfter(displayTimeSec)?.startSec ?? Infinity;
+    const delaySec = beatSec - readDisplayClockSec();
+    if (delaySec > MAX_TIMER_DELAY_SEC) return;
+    beatTimer = setTimeout(
+      () => {
+        // The audio clock advances one output buffer at a time, and may not show beatSec yet.
+        displayTimeSec = Math.max(displayTimeSec, beatSec);
+        runIfPlaying(reportPlayhead);
+      },
+      Math.max(0, delaySec * 1000),
+    );
   }
 
   function reportPlayhead(): void {
     const playhead = getPlayhead();
     const { isForeground } = deviceStatus.getState();
-    if (isForeground) armBeatTimer(playhead?.beat.startSec ?? -Infinity);
+    if (isForeground) armBeatTimer();
     if (!playhead) return;
     if (timeline.hasEndedAt(playhead.timeSec)) {
       listeners.onAutoStop();
@@ -86,24 +95,27 @@ export function startPlaybackRun(
     if (isForeground && !isStopped) emitBeat(playhead);
   }
 
-  function handleTick(): void {
-    // Heartbeats that were queued before Stop can still arrive.
+  function handleHeartbeat(): void {
+    scheduler.refillQueue();
+    timeline.discardBefore(context.currentTime - MAX_LATENCY_SEC);
+    reportPlayhead();
+  }
+
+  /** Heartbeats can arrive after Stop, and the native engine swallows a handler's errors. */
+  function runIfPlaying(task: () => void): void {
     if (isStopped) return;
     try {
-      scheduler.refillQueue();
-      timeline.discardBefore(context.currentTime - MAX_LATENCY_SEC);
-      reportPlayhead();
+      task();
     } catch (error) {
-      // The native engine swallows an error thrown by an event handler.
       reportError(error);
     }
   }
 
   const stopHeartbeat = audioBackend.startHeartbeat(context, {
-    onTick: handleTick,
+    onTick: () => runIfPlaying(handleHeartbeat),
     onSuspend: listeners.onSuspend,
   });
-  armBeatTimer(-Infinity);
+  armBeatTimer();
 
   return {
     output,

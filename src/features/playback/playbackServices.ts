@@ -26,7 +26,7 @@ export interface AudioSession {
 }
 
 interface HeartbeatListeners {
-  /** Called about 20 times a second by the audio engine, also while JavaScript timers are frozen. */
+  /** Called ten times a second by the audio engine, also while JavaScript timers are frozen. */
   onTick: () => void;
   /** Called when a browser suspends the context. Phones report that through `AudioSession`. */
   onSuspend: () => void;

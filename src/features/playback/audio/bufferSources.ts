@@ -1,6 +1,6 @@
 import type { AudioBuffer, AudioBufferSourceNode, AudioContext } from 'react-native-audio-api';
 
-export const HEARTBEAT_INTERVAL_SEC = 0.05;
+export const HEARTBEAT_INTERVAL_SEC = 0.1;
 
 export function createHeartbeatBuffer(context: AudioContext): AudioBuffer {
   const { sampleRate } = context;

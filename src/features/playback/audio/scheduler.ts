@@ -9,7 +9,6 @@ import type { Timeline } from '../plan/timeline';
  * the frame grid, where a rounding error could put one click on both sides of it.
  */
 const COMMIT_WINDOW_SEC = 0.1 + 1e-7;
-const MIN_REPLAN_INTERVAL_SEC = 0.1;
 /** Edits less than this far apart form a burst, such as a dial drag. */
 const EDIT_BURST_GAP_SEC = 0.25;
 /** A burst still queues this many clicks, which at common tempos is the full horizon. */
@@ -25,7 +24,7 @@ const MAX_NEW_SOURCES_PER_RENDER = 60;
 export interface Scheduler {
   /** Applies a deferred edit and fills the horizon. Called on every heartbeat. */
   refillQueue(): void;
-  /** Plans a single edit at once. In a burst, the latest edit waits for a later `refillQueue`. */
+  /** Plans a single edit at once. In a burst, the latest edit waits for the next heartbeat. */
   submitEdit(program: Program): void;
 }
 
@@ -36,7 +35,6 @@ export function startScheduler(
 ): Scheduler {
   let deferredProgram: Program | null = null;
   let lastEditSec = -Infinity;
-  let lastReplanSec = -Infinity;
   let lastFillSec = -Infinity;
   let burstEndSec = -Infinity;
   let sourceBudget = 0;
@@ -78,29 +76,25 @@ export function startScheduler(
     while (timeline.dequeueClick(timeSec));
   }
 
-  function isReplanAllowed(nowSec: number): boolean {
-    return nowSec - lastReplanSec >= MIN_REPLAN_INTERVAL_SEC;
-  }
-
   function refillQueue(): void {
     const nowSec = context.currentTime;
     const commitSec = nowSec + COMMIT_WINDOW_SEC;
     skipClicksUntil(commitSec);
-    if (deferredProgram && isReplanAllowed(nowSec)) {
+    if (deferredProgram) {
       sourcePool.cancelAfter(commitSec);
       timeline.replanAfter(commitSec, deferredProgram);
       deferredProgram = null;
-      lastReplanSec = nowSec;
     }
     fillHorizon(nowSec);
   }
 
   function submitEdit(program: Program): void {
     const nowSec = context.currentTime;
-    if (nowSec - lastEditSec < EDIT_BURST_GAP_SEC) burstEndSec = nowSec + EDIT_BURST_GAP_SEC;
+    const isBurst = nowSec - lastEditSec < EDIT_BURST_GAP_SEC;
     lastEditSec = nowSec;
     deferredProgram = program;
-    if (isReplanAllowed(nowSec) && context.state === 'running') refillQueue();
+    if (isBurst) burstEndSec = nowSec + EDIT_BURST_GAP_SEC;
+    else if (context.state === 'running') refillQueue();
   }
 
   fillHorizon(context.currentTime);
