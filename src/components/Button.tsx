@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 52, borderRadius: RADIUS.md },
   large: { minHeight: 64, borderRadius: RADIUS.lg },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -105,6 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
   mainBeforeActions: { paddingRight: SPACING.sm },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
 }));

@@ -52,5 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: colors.raised,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -146,7 +146,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   value: { width: 72 },
   input: {
