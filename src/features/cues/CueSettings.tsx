@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CardRow } from '@/components/Card';
 import { LockBadge } from '@/components/LockBadge';
 import { Section } from '@/components/Section';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { useIsPremium, useRequestUnlock } from '@/features/premium';
-import { HAPTIC_STRENGTHS, type Settings } from '@/shared/settings/settings';
+import type { Settings } from '@/shared/settings/settings';
 import { useSettings, useSettingsState } from '@/shared/settings/settingsStore';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { useCues } from './cues';
 import { FlashSwatches } from './FlashSwatches';
+import { HapticsPicker } from './HapticsPicker';
 
 /** The Settings section for haptics and flash. Choosing a value previews it. */
 export function CueSettings(): ReactNode {
@@ -43,15 +43,7 @@ export function CueSettings(): ReactNode {
       <Card>
         <CardRow>
           <CueTitle title={t('cues.haptics')} isLocked={!isPremium} />
-          <SegmentedControl
-            label={t('cues.haptics')}
-            options={HAPTIC_STRENGTHS.map((value) => ({
-              value,
-              label: t(`cues.strengths.${value}`),
-            }))}
-            value={activeHaptics}
-            onChange={selectHaptics}
-          />
+          <HapticsPicker value={activeHaptics} onChange={selectHaptics} />
         </CardRow>
         <CardRow>
           <View style={styles.titleLine}>

@@ -24,13 +24,12 @@ export function LatencyLight(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   light: {
-    alignSelf: 'center',
     padding: SPACING.xs,
     borderWidth: 3,
     borderRadius: RADIUS.full,
     borderColor: colors.idle,
   },
   small: { width: 72, height: 72 },
-  large: { width: 168, height: 168, marginVertical: SPACING.lg },
+  large: { width: 136, height: 136, marginVertical: SPACING.lg },
   lit: { flex: 1, borderRadius: RADIUS.full, backgroundColor: colors.brass },
 }));

@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
+import { useWindowLayout } from '@/components/useWindowLayout';
 import { usePlayback, usePlaybackState, type Audition } from '@/features/playback';
 import { DEFAULT_CLICK_SETTINGS } from '@/shared/music/clickSettings';
 import { LATENCY_OFFSET_MS_RANGE } from '@/shared/settings/settings';
@@ -27,6 +28,7 @@ const TEST_BEAT: Audition = { click: { ...DEFAULT_CLICK_SETTINGS, bpm: 60 } };
 
 export function LatencyScreen(): ReactNode {
   const { t } = useTranslation();
+  const { hasTwoPanes } = useWindowLayout();
   const { playAudition, stopAudition } = usePlayback();
   const isAuditioning = usePlaybackState((state) => state.audition !== null);
   const { updateSettings } = useSettings();
@@ -49,8 +51,7 @@ export function LatencyScreen(): ReactNode {
     >
       <Text color="muted">{t('settings.latency.instructions')}</Text>
       <Section hint={t('settings.latency.hint')}>
-        <Card padded>
-          <LatencyLight />
+        <Card padded style={hasTwoPanes && styles.controls}>
           <View style={styles.controls}>
             <IconButton
               icon={Minus}
@@ -59,22 +60,23 @@ export function LatencyScreen(): ReactNode {
               disabled={offsetMs <= LATENCY_OFFSET_MS_RANGE.min}
               onPress={() => setOffset(offsetMs - OFFSET_STEP_MS)}
             />
-            <View style={styles.slider}>
-              <Slider
-                label={label}
-                value={offsetMs}
-                valueText={t('settings.latency.value', { milliseconds: offsetMs })}
-                {...LATENCY_OFFSET_MS_RANGE}
-                step={OFFSET_STEP_MS}
-                onChange={setOffset}
-              />
-            </View>
+            <LatencyLight />
             <IconButton
               icon={Plus}
               variant="raised"
               label={t('common.increase', { label })}
               disabled={offsetMs >= LATENCY_OFFSET_MS_RANGE.max}
               onPress={() => setOffset(offsetMs + OFFSET_STEP_MS)}
+            />
+          </View>
+          <View style={hasTwoPanes && styles.sliderInRow}>
+            <Slider
+              label={label}
+              value={offsetMs}
+              valueText={t('settings.latency.value', { milliseconds: offsetMs })}
+              {...LATENCY_OFFSET_MS_RANGE}
+              step={OFFSET_STEP_MS}
+              onChange={setOffset}
             />
           </View>
         </Card>
@@ -84,6 +86,11 @@ export function LatencyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  slider: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  sliderInRow: { flex: 1 },
 });
