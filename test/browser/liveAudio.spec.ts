@@ -12,12 +12,15 @@ import {
 import { recordBeatLights } from './support/beatLights';
 import { expectOnsetsAt, listGridTimes } from './support/expectOnsets';
 
-/** Presses Start on the real screen, and returns the time of the first click. */
-async function startMetronome(page: Page, click = {}): Promise<number> {
+async function startMetronome(page: Page, click = {}): Promise<void> {
   await installAudioProbe(page);
   await seedDocument(page, 'click', click);
   await openApp(page);
   await getButton(page, 'Start').click();
+}
+
+/** Returns the first click's time on the audio clock. */
+async function waitForFirstClick(page: Page): Promise<number> {
   const { onsets, sampleRate } = await waitForOnsets(page, 1);
   return onsets[0].frame / sampleRate;
 }
@@ -41,6 +44,7 @@ async function hidePage(page: Page): Promise<void> {
 test('acceptance check 7: background playback', async ({ page }) => {
   test.slow();
   await startMetronome(page, { bpm: 60 });
+  await waitForFirstClick(page);
   await hidePage(page);
   await freezeTimers(page);
   const lockSec = await readAudioTimeSec(page);
@@ -48,7 +52,8 @@ test('acceptance check 7: background playback', async ({ page }) => {
 });
 
 test('acceptance check 3: accent and mute', async ({ page }) => {
-  const firstClickSec = await startMetronome(page);
+  await startMetronome(page);
+  const firstClickSec = await waitForFirstClick(page);
   await getButton(page, 'Beat 3, normal').click();
   await getButton(page, 'Beat 3, ghost').click();
   const litBeats = await recordBeatLights(page);
@@ -63,7 +68,8 @@ test('acceptance check 3: accent and mute', async ({ page }) => {
 });
 
 test('a 3 s main-thread stall loses no click', async ({ page }) => {
-  const startSec = await startMetronome(page, { bpm: 113.7, subdivision: 'eighth' });
+  await startMetronome(page, { bpm: 113.7, subdivision: 'eighth' });
+  const startSec = await waitForFirstClick(page);
   await stallMainThread(page, 3000);
   const endSec = (await readAudioTimeSec(page)) + 2;
   const intervalSec = 30 / 113.7;
@@ -73,17 +79,28 @@ test('a 3 s main-thread stall loses no click', async ({ page }) => {
 
 test('20 BPM returns after 9 s of silence, with frozen timers and a stall', async ({ page }) => {
   const click = { bpm: 20, beatsPerBar: 3, accents: ['accent', 'mute', 'mute'] };
-  const startSec = await startMetronome(page, click);
+  await startMetronome(page, click);
+  const startSec = await waitForFirstClick(page);
   await freezeTimers(page);
   await waitForAudioTime(page, startSec + 6.2);
   await stallMainThread(page, 3000);
   await expectClicks(page, startSec, startSec + 9.2, [0, 9]);
 });
 
+test('clicks return after 4.5 s of muted bars, with frozen timers', async ({ page }) => {
+  await startMetronome(page, { beatsPerBar: 1, accents: ['mute'] });
+  await freezeTimers(page);
+  await waitForAudioTime(page, 4.5);
+  await getButton(page, 'Beat 1').click();
+  const startSec = await waitForFirstClick(page);
+  await expectClicks(page, startSec, startSec + 4.7, listGridTimes(10, 0.5));
+});
+
 test('a context that the browser suspends stops playback, which does not resume', async ({
   page,
 }) => {
   await startMetronome(page);
+  await waitForFirstClick(page);
   await page.evaluate(() => window.audioProbe.context.suspend());
   await expect(getButton(page, 'Start')).toBeVisible();
 

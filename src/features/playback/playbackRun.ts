@@ -66,7 +66,7 @@ export function startPlaybackRun(
     listeners.onBeat(createBeatEvent(beat, timeSec));
   }
 
-  /** Heartbeats are too far apart to time a display, so a timer covers the last of the wait. */
+  /** Heartbeats are too far apart to time a display, so a timer fires on the next beat. */
   function armBeatTimer(): void {
     clearTimeout(beatTimer);
     const beatSec = timeline.findBeatAfter(displayTimeSec)?.startSec ?? Infinity;

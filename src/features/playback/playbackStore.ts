@@ -53,9 +53,9 @@ export interface PlaybackState {
   /** Persisted. */
   practice: PracticeConfig;
   audition: Audition | null;
-  /** The current bar since Start, from 1. It is 0 during the count-in. */
+  /** The current bar since Start, from 1. It is 0 during the count-in, and is kept after Stop. */
   barNumber: number;
-  /** Whole seconds played since Start, without the count-in. */
+  /** Whole seconds played since Start, without the count-in. Kept after Stop. */
   elapsedSec: number;
 }
 

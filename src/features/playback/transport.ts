@@ -9,7 +9,7 @@ import type { PlaybackServices } from './playbackServices';
 import type { Audition, BeatEvent, PreviewNote } from './playbackStore';
 import { schedulePreview } from './schedulePreview';
 
-/** Starts and stops the sound, and keeps `status` and the progress fields of the store true to it. */
+/** Starts and stops the sound, and updates the store's `status` and progress fields. */
 export interface Transport {
   /** Starts `audition`, or the working click when it is null, in place of whatever is playing. */
   startTransport: (audition: Audition | null) => Promise<void>;

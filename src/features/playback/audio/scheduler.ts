@@ -13,6 +13,7 @@ const COMMIT_WINDOW_SEC = 0.1 + 1e-7;
 const EDIT_BURST_GAP_SEC = 0.25;
 /** A burst still queues this many clicks, which at common tempos is the full horizon. */
 const MIN_PENDING_CLICK_COUNT = 8;
+/** Exceeds the commit window plus a heartbeat interval, with a margin for a late heartbeat. */
 const MIN_HORIZON_SEC = 0.4;
 const MAX_HORIZON_SEC = 4;
 /** The render budget allows 450 sources. The rest are left for the heartbeat and previews. */
