@@ -15,6 +15,8 @@ interface NameDialogProps {
   message?: string;
   initialName?: string;
   locked?: boolean;
+  /** Keeps the typed name while another overlay takes the dialog's place. */
+  hidden?: boolean;
   /** Receives the trimmed name. The dialog keeps its text until the caller unmounts it. */
   onSave: (name: string) => Promise<void>;
   onCancel: () => void;
@@ -22,6 +24,7 @@ interface NameDialogProps {
 
 export function NameDialog({
   initialName = '',
+  hidden = false,
   onSave,
   children,
   ...dialogProps
@@ -33,6 +36,7 @@ export function NameDialog({
   });
   const submitForm = (): void => void handleSubmit(({ name }) => onSave(name))();
 
+  if (hidden) return null;
   return (
     <Dialog
       confirmLabel={t('common.save')}

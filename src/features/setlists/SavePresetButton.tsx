@@ -87,6 +87,7 @@ function SavePresetDialog({ onClose }: { onClose: () => void }): ReactNode {
         title={t('songs.saveAs.title')}
         message={tempoAndFeel}
         locked={isLocked}
+        hidden={isPickerOpen}
         onSave={savePreset}
         onCancel={onClose}
       >

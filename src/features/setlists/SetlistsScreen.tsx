@@ -19,7 +19,7 @@ import { SPACING } from '@/shared/theme/tokens';
 
 import { LoadingScreen } from './FallbackScreens';
 import { useIsAddingLocked, useSongCountText } from './freeTier';
-import type { RecordRowProps } from './list/ReorderableRecordList';
+import type { RecordRowProps } from './list/RecordCell';
 import { SearchableRecordList } from './list/SearchableRecordList';
 import { NewSetlistDialog } from './NewSetlistDialog';
 import { SetlistMenu, type SetlistMenuStep } from './SetlistMenu';

@@ -14,7 +14,7 @@ import type { Preset } from '@/shared/records/records';
 import { useTheme } from '@/shared/theme/theme';
 import { SPACING } from '@/shared/theme/tokens';
 
-import type { RecordRowProps } from './list/ReorderableRecordList';
+import type { RecordRowProps } from './list/RecordCell';
 import { useSongSummary } from './useSongSummary';
 
 /** In a narrower window, or with larger text, the tempo joins the subtitle. */

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {
   startTransition,
   useCallback,
@@ -15,26 +14,17 @@ import ReorderableList, {
   type ReorderableListReorderEvent,
 } from 'react-native-reorderable-list';
 
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useLibrary } from '@/shared/library/libraryStore';
 import type { Preset, Setlist } from '@/shared/records/records';
 import { createThemedStyles } from '@/shared/theme/theme';
 import { RADIUS, SPACING } from '@/shared/theme/tokens';
 
-import { DragHandle } from './DragHandle';
 import { filterByName } from './nameSearch';
+import { RecordCell, type RecordRowProps } from './RecordCell';
 import { useDragWindowSize } from './useDragWindowSize';
 
 const DRAG_ACTIVATION_DISTANCE = 4;
-
-export interface RecordRowProps<Item> {
-  record: Item;
-  /** The index in the whole list, also during a search. */
-  index: number;
-  /** The menu button and the drag handle. */
-  actions: ReactNode;
-}
 
 export interface RecordListProps<Item> {
   records: readonly Item[];
@@ -89,25 +79,16 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View style={[styles.row, index > 0 && styles.divider]}>
-        <RowComponent
+        <RecordCell
           record={item}
           index={orderedRecords.indexOf(item)}
-          actions={
-            <>
-              <IconButton
-                icon={Ellipsis}
-                iconSize={20}
-                color="muted"
-                label={t('setlists.list.options', { name: item.name })}
-                onPress={() => onOpenMenu(item)}
-              />
-              {canDrag && <DragHandle />}
-            </>
-          }
+          canDrag={canDrag}
+          RowComponent={RowComponent}
+          onOpenMenu={onOpenMenu}
         />
       </View>
     ),
-    [RowComponent, canDrag, onOpenMenu, orderedRecords, styles, t],
+    [RowComponent, canDrag, onOpenMenu, orderedRecords, styles],
   );
 
   return (
