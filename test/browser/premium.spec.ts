@@ -120,21 +120,24 @@ test.describe('after a refund', () => {
 });
 
 test.describe('the ad slot', () => {
+  const getTabTop = async (page) => (await getButton(page, 'Setlists').boundingBox()).y;
+
   test('gives its height back when the ad fails', async ({ page }) => {
     await openApp(page, { query });
     await expect(getAd(page)).toBeInViewport();
-    const getTabTop = async () => (await getButton(page, 'Setlists').boundingBox()).y;
-    const tabTopWithAd = await getTabTop();
+    const tabTopWithAd = await getTabTop(page);
 
     await clickPanelControl(page, 'switch', 'Ad fails to load');
-    await expect.poll(getTabTop).toBeCloseTo(tabTopWithAd + 56, 0);
+    await expect.poll(() => getTabTop(page)).toBeCloseTo(tabTopWithAd + 56, 0);
   });
 
-  test('is absent while the click plays in the background', async ({ page }) => {
+  test('is empty in the background, and the controls stay in position', async ({ page }) => {
     await openApp(page);
     await getButton(page, 'Start').click();
+    const tabTopWithAd = await getTabTop(page);
     await setVisibility(page, 'hidden');
     await expect(getAd(page)).toHaveCount(0);
+    expect(await getTabTop(page)).toBe(tabTopWithAd);
 
     await setVisibility(page, 'visible');
     await expect(getAd(page)).toBeInViewport();

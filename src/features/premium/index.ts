@@ -1,5 +1,5 @@
 export { AdBanner } from './AdBanner';
-export { createPremiumStore, PremiumContext, useIsPremium, usePremium } from './premiumStore';
+export { createPremiumStore, PremiumContext, useIsPremium } from './premiumStore';
 export type { PremiumStore } from './premiumStore';
 export { PurchaseSettings } from './PurchaseSettings';
 export type { UnlockReason } from './unlockReason';
