@@ -58,7 +58,7 @@ test('removes names and tokens from an event, and keeps its stack', async () => 
   });
 });
 
-test('sends nothing once reporting is switched off', async () => {
+test('records nothing once reporting is switched off', async () => {
   const diagnostics = await startDiagnostics();
 
   diagnostics.disableReporting();

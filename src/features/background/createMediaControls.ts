@@ -2,7 +2,10 @@ import { PlaybackNotificationManager, type PlaybackControlName } from 'react-nat
 
 import type { MediaCommandHandlers, MediaControls, NowPlaying } from './mediaControls';
 
-/** Lists every control, since iOS starts with skip and seek enabled, and Android with nothing. */
+/**
+ * Lists every control, since iOS starts with skip and seek enabled, and Android with nothing.
+ * The visible buttons come first, because Android may discard the last updates of a burst.
+ */
 function listControlStates(nowPlaying: NowPlaying): [PlaybackControlName, isEnabled: boolean][] {
   return [
     ['pause', true],
@@ -21,6 +24,7 @@ export function createMediaControls(handlers: MediaCommandHandlers): MediaContro
   const appliedControlStates = new Map<PlaybackControlName, boolean>();
 
   PlaybackNotificationManager.addEventListener('playbackNotificationPlay', handlers.onPlay);
+  // On Android, disconnected headphones also arrive as a pause. See patches/.
   PlaybackNotificationManager.addEventListener('playbackNotificationPause', handlers.onStop);
   PlaybackNotificationManager.addEventListener('playbackNotificationStop', handlers.onStop);
   PlaybackNotificationManager.addEventListener('playbackNotificationNextTrack', handlers.onNext);

@@ -1,4 +1,4 @@
-/** Crash and usage reporting. No method throws or blocks, and none sends anything while disabled. */
+/** Crash and usage reporting. No method throws or blocks, and none records while disabled. */
 export interface Diagnostics {
   enableReporting(installId: string): void;
   disableReporting(): void;
