@@ -52,3 +52,15 @@ test('the editor plays its draft at the unsaved tempo', async ({ page }) => {
   const frames = onsets.slice(0, 4).map(({ frame }) => frame);
   expectOnsetsAt(frames, sampleRate, listGridTimes(4, 0.25));
 });
+
+test('a search in a scrolled setlist shows its first match', async ({ page }) => {
+  const songNames = Array.from({ length: 40 }, (_, index) => `${index % 2 ? 'Reel' : 'Jig'} ${10 + index}`);
+  await seedSetlist(page, songNames);
+  await openApp(page, { path: '/setlists/gig' });
+  await getButton(page, 'Jig 30').scrollIntoViewIfNeeded();
+
+  await page.getByRole('textbox', { name: 'Search songs' }).fill('reel');
+
+  await expect(getButton(page, 'Jig')).toHaveCount(0);
+  await expect(getButton(page, 'Reel 11')).toBeInViewport();
+});

@@ -1,13 +1,15 @@
 import {
   startTransition,
   useCallback,
+  useEffect,
   useMemo,
   useOptimistic,
+  useRef,
   type ComponentType,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   reorderItems,
@@ -25,6 +27,8 @@ import { RecordCell, type RecordRowProps } from './RecordCell';
 import { useDragWindowSize } from './useDragWindowSize';
 
 const DRAG_ACTIVATION_DISTANCE = 4;
+/** Turns off the library's fade and zoom, since `RecordCell` outlines the dragged row. */
+const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 
 export interface RecordListProps<Item> {
   records: readonly Item[];
@@ -56,6 +60,7 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
   const { t } = useTranslation();
   const styles = useStyles();
   const library = useLibrary();
+  const listRef = useRef<FlatList<Item>>(null);
   const windowProps = useDragWindowSize();
   // The store changes only after the write, and a dropped row must not jump back meanwhile.
   const [orderedRecords, showMove] = useOptimistic(records, applyMove<Item>);
@@ -66,6 +71,10 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
     () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
     [],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function moveRecord({ from, to }: ReorderableListReorderEvent): void {
     const record = orderedRecords[from];
@@ -78,21 +87,21 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
 
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
-      <View style={[styles.row, index > 0 && styles.divider]}>
-        <RecordCell
-          record={item}
-          index={orderedRecords.indexOf(item)}
-          canDrag={canDrag}
-          RowComponent={RowComponent}
-          onOpenMenu={onOpenMenu}
-        />
-      </View>
+      <RecordCell
+        record={item}
+        index={orderedRecords.indexOf(item)}
+        hasDivider={index > 0}
+        canDrag={canDrag}
+        RowComponent={RowComponent}
+        onOpenMenu={onOpenMenu}
+      />
     ),
-    [RowComponent, canDrag, onOpenMenu, orderedRecords, styles],
+    [RowComponent, canDrag, onOpenMenu, orderedRecords],
   );
 
   return (
     <ReorderableList
+      ref={listRef}
       data={matches}
       keyExtractor={getRowKey}
       renderItem={renderRow}
@@ -102,6 +111,8 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
         </Text>
       }
       onReorder={moveRecord}
+      cellAnimations={CELL_ANIMATIONS}
+      shouldUpdateActiveItem
       panGesture={panGesture}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
@@ -112,7 +123,5 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
 
 const useStyles = createThemedStyles((colors) => ({
   list: { flexGrow: 0, borderRadius: RADIUS.md, backgroundColor: colors.raised },
-  row: { backgroundColor: colors.surface },
-  divider: { borderTopWidth: 1, borderTopColor: colors.line },
   noMatches: { padding: SPACING.xl, backgroundColor: colors.surface },
 }));
