@@ -23,9 +23,9 @@ export function StageControls({ height }: { height: number }): ReactNode {
 
   return (
     <View style={[styles.row, { height }]}>
-      <SongButton icon={SkipBack} label={t('stage.previousSong')} preset={song?.previous} />
+      <SongButton icon={SkipBack} label={t('songs.strip.previous')} preset={song?.previous} />
       <PlayButton isPlaying={isPlaying} onPress={togglePlayback} style={styles.playButton} />
-      <SongButton icon={SkipForward} label={t('stage.nextSong')} preset={song?.next} />
+      <SongButton icon={SkipForward} label={t('songs.strip.next')} preset={song?.next} />
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function StageHeader(): ReactNode {
       <View style={styles.texts}>
         <Text {...HEADER_TEXT} numberOfLines={1}>
           {song &&
-            t('stage.position', {
+            t('songs.strip.position', {
               setlist: song.setlist.name,
               number: song.index + 1,
               total: song.count,
