@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { PurchaseOutcome } from '@/shared/services/billing';
 
-export interface Order {
+interface Order {
   status: 'purchased' | 'pending' | 'refunded';
   orderedAt: string;
 }
