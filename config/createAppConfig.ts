@@ -78,7 +78,6 @@ function listPlugins(environment: Environment, assetDirectory: string): ExpoConf
   return plugins;
 }
 
-/** `assetDirectory` is relative to the Expo project root, which is dev/ for the dev entry. */
 export function createAppConfig(environment: Environment, assetDirectory: string): ExpoConfig {
   if (environment.REQUIRE_STORE_IDENTIFIERS === 'true') assertStoreIdentifiers(environment);
 

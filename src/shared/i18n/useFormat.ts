@@ -8,10 +8,6 @@ const formattersByLanguage = new Map<string, Formatters>();
 /** Returns the number and time formatters of the app's language. */
 export function useFormat(): Formatters {
   const { language } = useTranslation().i18n;
-  return getFormatters(language);
-}
-
-export function getFormatters(language: string): Formatters {
   const formatters = formattersByLanguage.get(language) ?? createFormatters(language);
   formattersByLanguage.set(language, formatters);
   return formatters;
