@@ -17,7 +17,7 @@ const envelopeSchema = object({
   records: array(),
 }).required();
 
-export interface Backup {
+interface Backup {
   /** Live records only. */
   records: LibraryRecord[];
   invalidCount: number;

@@ -7,7 +7,7 @@ export function isTempoCell(cell: string): boolean {
 }
 
 function isSignatureCell(cell: string): boolean {
-  return /^\d{1,2}\/\d{1,2}$/.test(cell);
+  return /^\d{1,2}\/(?:2|4|8|16)$/.test(cell);
 }
 
 function isNameCell(cell: string): boolean {

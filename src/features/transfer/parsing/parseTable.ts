@@ -72,7 +72,9 @@ function detectHeaderLayout(text: string): TableLayout | undefined {
     for (const [headerIndex, row] of rows.entries()) {
       const fieldCount = countHeaderFields(rows, headerIndex);
       if (fieldCount <= bestFieldCount) continue;
-      bestLayout = { delimiter, headerIndex, columns: matchHeaderCells(row) };
+      // Under a header such as `Time` the signatures would otherwise become 4/4 without a flag.
+      const { timeSignature } = inferColumns(rows.slice(headerIndex + 1));
+      bestLayout = { delimiter, headerIndex, columns: { timeSignature, ...matchHeaderCells(row) } };
       bestFieldCount = fieldCount;
     }
   }

@@ -31,6 +31,7 @@ describe('a line', () => {
     ['Night Bus - 92,5', 'Night Bus', 92.5],
     ['Night Bus - ~148', 'Night Bus', 148],
     ['Route 66 - 140', 'Route 66', 140],
+    ['Route 66 BPM: 140', 'Route 66', 140],
     ['1979, 127', '1979', 127],
     ['22 - 104', '22', 104],
     ['5.15 - 100', '5.15', 100],
@@ -43,6 +44,7 @@ describe('a line', () => {
     'Slow Waltz (84, 3/4)',
     'Slow Waltz (3/4, 84)',
     'Slow Waltz,84,3/4',
+    'Slow Waltz,3/4,84 bpm',
     'Slow Waltz - 84 bpm 3/4',
   ])('%s gives a time signature', (line) => {
     expect(readLine(line)).toMatchObject({

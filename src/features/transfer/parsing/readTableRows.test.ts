@@ -42,6 +42,10 @@ describe('headers', () => {
     expect(parseSongList('Album Name,BPM\nLow Tide,96').table.columns).toEqual({ tempo: 1 });
   });
 
+  it('are not needed for a column of time signatures', () => {
+    expect(readRows('Song,BPM,Time', 'Slow Waltz,84,3/4')).toMatchObject([{ beatsPerBar: 3 }]);
+  });
+
   it('prefer BPM to Tempo', () => {
     expect(readRows('Song,Tempo,BPM', 'Night Bus,Medium,96')).toMatchObject([
       { bpm: 96, flagCodes: [] },

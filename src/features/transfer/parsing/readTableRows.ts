@@ -30,16 +30,17 @@ function isTotalRow(row: readonly string[], cells: SongCells): boolean {
   return row.some(isTotalLabel) && !cells.timeSignature?.includes('/');
 }
 
+function countTitleRows({ rows, headerIndex }: Table): number {
+  if (headerIndex !== -1) return headerIndex;
+  const firstFullRowIndex = rows.findIndex((row) => countFilledCells(row) > 1);
+  return Math.max(0, firstFullRowIndex);
+}
+
 /** Reads each row of `table` but its header through `table.columns`. */
 export function readTableRows(table: Table, customKitIds: readonly string[]): SongRow[] {
   const { rows, headerIndex, columns } = table;
   const header = rows[headerIndex];
-  const titleCount = header
-    ? headerIndex
-    : Math.max(
-        0,
-        rows.findIndex((row) => countFilledCells(row) > 1),
-      );
+  const titleCount = countTitleRows(table);
   const bodyRows = rows.slice(header ? titleCount + 1 : titleCount);
   const maxCellCount = getMaxCellCount(rows[titleCount] ?? [], bodyRows);
   const headerText = joinCells(header ?? []);
@@ -50,8 +51,8 @@ export function readTableRows(table: Table, customKitIds: readonly string[]): So
     const { name, tempo = '' } = cells;
     const isSection = name ? !tempo && isSectionLabel(name) : !isTempoCell(tempo);
     const isFooter = index === bodyRows.length - 1 && isTotalRow(row, cells);
-    if (isSection || isFooter || sourceText === headerText)
-      return createHeadingRow(name || sourceText);
+    const isHeader = sourceText === headerText;
+    if (isSection || isFooter || isHeader) return createHeadingRow(name || sourceText);
 
     return createSongRow({
       sourceText,

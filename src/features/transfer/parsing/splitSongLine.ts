@@ -1,7 +1,7 @@
+import { BARE_TEMPO, LABELLED_TEMPO, SEPARATED_TEMPO, TIME_SIGNATURE } from './linePatterns';
 import { foldToAscii } from './normalizeText';
 import { isBpmInRange } from './parseTempo';
 import type { SongCells } from './song';
-import { TEMPO_MARK_SOURCE } from './tempoMarks';
 
 export interface SongLine {
   cells: SongCells;
@@ -16,34 +16,12 @@ interface Span {
   end: number;
 }
 
-/** Longer lines are not searched, which bounds the backtracking of the patterns below. */
+/** Longer lines are not searched, which bounds the backtracking of the patterns. */
 const MAX_LINE_LENGTH = 300;
-
-const NUMBER = String.raw`(?:[~≈] ?|\bca?\. ?)?\d{2,3}(?:[.,]\d+(?![\d/]))?`;
-const NUMBER_OR_RANGE = String.raw`${NUMBER}(?:-\d{2,3}(?![\d/]))?`;
-const AFTER_SEPARATOR = String.raw`(?<=(?:[(\[;|\t=·、]|\D[,:]|[,:/-] | [-/]|\.\.|  ) ?)`;
-const BEFORE_SEPARATOR = String.raw`(?= *(?:\.?$|[()[\];|\t·]|[,-](?!\d))| [-/] |[ ,-]+\d+/\d)`;
-
-/** `132 bpm`, `♩. = 72`, `Tempo: 132` or `@132`. */
-const LABELLED_TEMPO = new RegExp(
-  String.raw`(?:(?<![a-z\d])(?:${TEMPO_MARK_SOURCE}) ?=|\b(?:tempo ?[:=]|bpm ?[:=]?)|@) ?${NUMBER_OR_RANGE}(?![\d/])(?: ?bpm\b)?` +
-    String.raw`|(?<!\d)(?:${NUMBER_OR_RANGE}|\d+(?:\.\d+)?) {0,2}bpm\b`,
-  'gi',
-);
-/** The end of `Route 66 - 140`, `Slow Waltz (84)` or `New One - TBD`. */
-const SEPARATED_TEMPO = new RegExp(
-  String.raw`${AFTER_SEPARATOR}(?:(?:tempo )?${NUMBER_OR_RANGE}|n/a|tb[acd]|\?{1,3})${BEFORE_SEPARATOR}`,
-  'gi',
-);
-const BARE_TEMPO = new RegExp(`(?<=[ ,-])${NUMBER_OR_RANGE}${BEFORE_SEPARATOR}`, 'gi');
-/** The denominator is a note value, so that `24/7` stays in a name. */
-const TIME_SIGNATURE = new RegExp(
-  String.raw`(?<=[\s(\[,;|-])\d{1,2} ?/ ?(?:2|4|8|16|32)(?:${BEFORE_SEPARATOR}|(?= [\d~@♩♪]))`,
-  'g',
-);
 
 const LEADING_SEPARATORS = /^[\s)\],;:|·=/.–—），、-]+/;
 const TRAILING_SEPARATOR = /(?:-+|\.{4,}|[,;:|·=/–—，、：])$/;
+const BRACKETS = /[()[\]]/g;
 const UNCLOSED_BRACKET = / [([][^()[\]]+$/;
 
 function findSpans(pattern: RegExp, text: string): Span[] {
@@ -101,9 +79,6 @@ export function splitSongLine(line: string): SongLine {
   return {
     cells: { name, tempo: sliceSpan(line, tempo), timeSignature: sliceSpan(line, timeSignature) },
     hasBareTempo: tempo !== explicitTempo,
-    ignoredText: ignoredTexts
-      .join(' ')
-      .replace(/[()[\]]/g, '')
-      .trim(),
+    ignoredText: ignoredTexts.join(' ').replace(BRACKETS, '').trim(),
   };
 }
