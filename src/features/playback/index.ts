@@ -8,5 +8,4 @@ export type {
   PlaybackState,
   PlaybackStore,
   PreviewNote,
-  TrainerRun,
 } from './playbackStore';
