@@ -23,6 +23,8 @@ interface ScreenProps {
   dismissal?: 'back' | 'close';
   /** Set to false when the content scrolls by itself, as a virtualised list does. */
   scrollable?: boolean;
+  /** Widens the column for content in two panes. */
+  wide?: boolean;
 }
 
 export function Screen({
@@ -32,12 +34,14 @@ export function Screen({
   footer,
   dismissal = 'back',
   scrollable = true,
+  wide = false,
   children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isShort } = useWindowLayout();
   const hasLargeTitle = title !== undefined && !isShort;
+  const columnStyle = [styles.column, wide && styles.wideColumn];
 
   const body = (
     <>
@@ -57,7 +61,7 @@ export function Screen({
 
   return (
     <View style={styles.fill}>
-      <View style={[styles.column, styles.header]}>
+      <View style={[columnStyle, styles.header]}>
         {dismissal === 'back' && (
           <IconButton
             icon={ChevronLeft}
@@ -81,14 +85,14 @@ export function Screen({
       {scrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
+          contentContainerStyle={[columnStyle, styles.content]}
         >
           {body}
         </ScrollView>
       ) : (
-        <View style={[styles.column, styles.content, styles.fill]}>{body}</View>
+        <View style={[columnStyle, styles.content, styles.fill]}>{body}</View>
       )}
-      {Boolean(footer) && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      {Boolean(footer) && <View style={[columnStyle, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -96,6 +100,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  wideColumn: { maxWidth: 960 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

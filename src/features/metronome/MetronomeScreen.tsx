@@ -7,11 +7,10 @@ import { TapButton } from '@/components/music/TapButton';
 import { useBeatPulse } from '@/components/music/useBeatPulse';
 import { useWindowLayout } from '@/components/useWindowLayout';
 import { usePlayback, usePlaybackState } from '@/features/playback';
-import { PracticeStatus } from '@/features/practice';
 import { AdBanner } from '@/features/premium';
-import { TrainerStatus } from '@/features/trainer';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/shared/theme/tokens';
 
+import { ActiveTools } from './ActiveTools';
 import { BeatDisplay } from './display/BeatDisplay';
 import { HomeHeader } from './HomeHeader';
 import { useKeyboardShortcuts } from './keys/useKeyboardShortcuts';
@@ -19,6 +18,7 @@ import { NavigationRow } from './NavigationRow';
 import { TimeFeelSummary } from './TimeFeelSummary';
 
 const MAX_TWO_PANE_WIDTH = 1160;
+const MAX_DISPLAY_PANE_HEIGHT = 640;
 
 export function MetronomeScreen(): ReactNode {
   const { updateClick, togglePlayback, subscribeToBeats } = usePlayback();
@@ -37,6 +37,7 @@ export function MetronomeScreen(): ReactNode {
         {hasTwoPanes && (
           <View style={styles.displayPane}>
             <BeatDisplay pulse={pulse} />
+            <ActiveTools />
           </View>
         )}
         <View style={[styles.controlPane, { gap }]}>
@@ -48,10 +49,7 @@ export function MetronomeScreen(): ReactNode {
           >
             {!hasTwoPanes && <BeatDisplay pulse={pulse} />}
             <View>
-              <View style={styles.statuses}>
-                <TrainerStatus />
-                <PracticeStatus />
-              </View>
+              {!hasTwoPanes && <ActiveTools />}
               <AccentRow
                 accents={accents}
                 pulse={pulse}
@@ -86,11 +84,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.edge,
     paddingVertical: SPACING.xs,
   },
-  displayPane: { width: '45%', paddingVertical: SPACING.sm },
+  displayPane: {
+    alignSelf: 'center',
+    width: '45%',
+    height: '100%',
+    maxHeight: MAX_DISPLAY_PANE_HEIGHT,
+    paddingVertical: SPACING.sm,
+  },
   controlPane: { flex: 1, justifyContent: 'center' },
   fittedScroll: { flexGrow: 0 },
   scrollContent: { flexGrow: 1 },
-  statuses: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
   transport: { flexDirection: 'row', gap: SPACING.sm },
   tapButton: { minWidth: '35%' },
   playButton: { flex: 1 },

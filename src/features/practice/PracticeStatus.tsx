@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,43 +18,35 @@ export function PracticeStatus(): ReactNode {
   return (
     <>
       {practice.silentBarsEnabled && (
-        <ToolChip
-          tool="silentBars"
+        <StatusChip
+          icon={TOOL_ICONS.silentBars}
           label={t('practice.silentBars.status', { playBars, restBars })}
         />
       )}
       {dropPercent > 0 && (
-        <ToolChip
-          tool="droppedBeats"
+        <StatusChip
+          icon={TOOL_ICONS.droppedBeats}
           label={t('practice.droppedBeats.status', { percent: formatPercent(dropPercent) })}
         />
       )}
       {practice.autoStopMode === 'bars' && (
-        <ToolChip
-          tool="autoStop"
+        <StatusChip
+          icon={TOOL_ICONS.autoStop}
           label={t('practice.autoStop.barsStatus', { count: stopAfterBars })}
         />
       )}
       {practice.autoStopMode === 'minutes' && (
-        <ToolChip
-          tool="autoStop"
+        <StatusChip
+          icon={TOOL_ICONS.autoStop}
           label={t('practice.autoStop.minutesStatus', { minutes: stopAfterMinutes })}
         />
       )}
       {practice.countInEnabled && (
-        <ToolChip tool="countIn" label={t('practice.countIn.status', { count: countInBars })} />
+        <StatusChip
+          icon={TOOL_ICONS.countIn}
+          label={t('practice.countIn.status', { count: countInBars })}
+        />
       )}
     </>
-  );
-}
-
-function ToolChip({ tool, label }: { tool: keyof typeof TOOL_ICONS; label: string }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <StatusChip
-      icon={TOOL_ICONS[tool]}
-      label={label}
-      onPress={() => navigation.navigate('Practice')}
-    />
   );
 }

@@ -2,18 +2,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import Power from 'lucide-react-native/icons/power';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallow, useShallow } from 'zustand/shallow';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useWindowLayout } from '@/components/useWindowLayout';
 import { usePlayback, usePlaybackState, type PlaybackState } from '@/features/playback';
 import { useIsPremium, useRequestUnlock } from '@/features/premium';
 import type { Meter } from '@/shared/music/clickSettings';
 import type { TrainerConfig } from '@/shared/music/trainerConfig';
-import { MIN_TARGET_SIZE } from '@/shared/theme/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '@/shared/theme/tokens';
 
 import { RampCard } from './RampCard';
 import { hasTempoChange } from './rampProgress';
@@ -28,6 +29,7 @@ function selectMeter({ click: { beatsPerBar, beatUnit, tempoUnit } }: PlaybackSt
 
 export function TrainerScreen(): ReactNode {
   const { t } = useTranslation();
+  const { hasTwoPanes } = useWindowLayout();
   const isPremium = useIsPremium();
   const requestUnlock = useRequestUnlock();
   const { armTrainer, disarmTrainer } = usePlayback();
@@ -51,6 +53,7 @@ export function TrainerScreen(): ReactNode {
   return (
     <Screen
       title={t('trainer.title')}
+      wide={hasTwoPanes}
       subtitle={!isPremium && <Text color="muted">{t('trainer.lockedHint')}</Text>}
       actions={
         armedConfig && (
@@ -77,17 +80,28 @@ export function TrainerScreen(): ReactNode {
         )
       }
     >
-      <RampCard config={config} meter={meter} />
-      <Section hint={phase === 'idle' ? undefined : t('trainer.editHint')}>
-        <TrainerForm
-          config={invalidConfig ?? config}
-          meter={meter}
-          commitsWhileTyping={phase !== 'running'}
-          onChange={changeConfig}
-        />
-      </Section>
+      <View style={[styles.panes, hasTwoPanes && styles.paneRow]}>
+        <View style={hasTwoPanes && styles.pane}>
+          <RampCard config={config} meter={meter} />
+        </View>
+        <View style={hasTwoPanes && styles.pane}>
+          <Section hint={phase === 'idle' ? undefined : t('trainer.editHint')}>
+            <TrainerForm
+              config={invalidConfig ?? config}
+              meter={meter}
+              commitsWhileTyping={phase !== 'running'}
+              onChange={changeConfig}
+            />
+          </Section>
+        </View>
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ turnOff: { maxWidth: '50%', minHeight: MIN_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  panes: { gap: SPACING.lg },
+  paneRow: { flexDirection: 'row' },
+  pane: { flex: 1 },
+  turnOff: { maxWidth: '50%', minHeight: MIN_TARGET_SIZE },
+});

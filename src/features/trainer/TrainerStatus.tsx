@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
@@ -10,11 +9,10 @@ import { useFormat } from '@/shared/i18n/useFormat';
 
 import { getRampProgress } from './rampProgress';
 
-/** The armed trainer's target and time left, as a chip that opens its screen. */
+/** The armed trainer's target and time left. */
 export function TrainerStatus(): ReactNode {
   const { t } = useTranslation();
   const { formatBpm, formatDuration } = useFormat();
-  const navigation = useNavigation();
   const trainer = usePlaybackState((state) => state.trainer);
   const click = usePlaybackState((state) => state.click);
   if (!trainer) return null;
@@ -30,7 +28,6 @@ export function TrainerStatus(): ReactNode {
           ? t('trainer.status.ramping', { target, time: formatDuration(remainingSec) })
           : t('trainer.status.holding', { target })
       }
-      onPress={() => navigation.navigate('Trainer')}
     />
   );
 }

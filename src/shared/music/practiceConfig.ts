@@ -38,3 +38,8 @@ export const DEFAULT_PRACTICE_CONFIG: PracticeConfig = {
   stopAfterBars: 32,
   stopAfterMinutes: 10,
 };
+
+export function hasActivePracticeTool(practice: PracticeConfig): boolean {
+  const { countInEnabled, silentBarsEnabled, dropPercent, autoStopMode } = practice;
+  return countInEnabled || silentBarsEnabled || dropPercent > 0 || autoStopMode !== 'off';
+}

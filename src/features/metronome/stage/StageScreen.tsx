@@ -6,7 +6,9 @@ import { BpmText } from '@/components/music/BpmText';
 import { Text } from '@/components/Text';
 import { useWindowLayout } from '@/components/useWindowLayout';
 import { usePlaybackState } from '@/features/playback';
+import { PracticeStatus } from '@/features/practice';
 import { useSongPosition } from '@/features/setlists';
+import { TrainerStatus } from '@/features/trainer';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { formatTimeSignature } from '@/shared/music/meter';
 import { findTempoMarking } from '@/shared/music/tempoMarkings';
@@ -44,7 +46,16 @@ export function StageScreen(): ReactNode {
   }
 
   return (
-    <View style={[styles.screen, { gap: SPACING.md * scale }]}>
+    <View
+      style={[
+        styles.screen,
+        {
+          gap: SPACING.md * scale,
+          paddingHorizontal: SPACING.edge * scale,
+          paddingBottom: SPACING.lg * scale,
+        },
+      ]}
+    >
       <StageHeader />
       <View style={[styles.main, hasTwoPanes && styles.mainRow]}>
         <View style={hasTwoPanes && styles.titlesInRow}>
@@ -59,6 +70,10 @@ export function StageScreen(): ReactNode {
           >
             {getSubtitle()}
           </Text>
+          <View style={styles.tools}>
+            <TrainerStatus />
+            <PracticeStatus />
+          </View>
         </View>
         <BpmText bpm={click.bpm} size={(hasTwoPanes ? 128 : 156) * scale} />
       </View>
@@ -71,11 +86,10 @@ export function StageScreen(): ReactNode {
 const styles = StyleSheet.create({
   screen: {
     flex: 1,
-    paddingHorizontal: SPACING.edge,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
   },
   main: { flex: 1, justifyContent: 'space-evenly' },
   mainRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
   titlesInRow: { flex: 1 },
 });
