@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  getRecordKey,
-  type StampedRecord,
-  type SyncRepository,
-} from '../../server/sync/syncRepository';
+import { getRecordKey } from '@/shared/records/recordKey';
+
+import { type StampedRecord, type SyncRepository } from '../../server/sync/syncRepository';
 
 interface Account {
   id: string;

@@ -1,13 +1,9 @@
 import { compareVersions } from '@/shared/records/compareVersions';
+import { getRecordKey } from '@/shared/records/recordKey';
 import type { LibraryRecord } from '@/shared/records/records';
 import { MAX_CLOCK_SKEW_MS, type PushResult } from '@/shared/records/syncProtocol';
 
-import {
-  getRecordKey,
-  type AccountSnapshot,
-  type AccountUpdate,
-  type StampedRecord,
-} from './syncRepository';
+import { type AccountSnapshot, type AccountUpdate, type StampedRecord } from './syncRepository';
 import { rejectRecord, type ValidationResult } from './validatePushedRecord';
 import { MAX_ACCOUNT_RECORD_COUNT } from '../limits';
 

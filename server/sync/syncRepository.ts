@@ -50,7 +50,3 @@ export interface SyncRepository {
   checkHealth(): Promise<void>;
   close(): Promise<void>;
 }
-
-export function getRecordKey({ kind, id }: RecordRef): string {
-  return `${kind}:${id}`;
-}

@@ -15,8 +15,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
-  /** Truncates title and subtitle, for a list whose rows have one height. */
-  numberOfLines?: number;
+  /** Truncates a title that the user typed. */
+  titleLineCount?: number;
   icon?: LucideIcon;
   leading?: ReactNode;
   /** Follows the title on its line. */
@@ -35,7 +35,7 @@ export function ListRow({
   subtitle,
   selected = false,
   titleColor = selected ? 'brassText' : 'text',
-  numberOfLines,
+  titleLineCount,
   icon,
   leading,
   badge,
@@ -57,7 +57,7 @@ export function ListRow({
           <Text
             variant="bodyStrong"
             color={titleColor}
-            numberOfLines={numberOfLines}
+            numberOfLines={titleLineCount}
             style={styles.title}
           >
             {title}
@@ -66,7 +66,7 @@ export function ListRow({
           {locked && <LockBadge />}
         </View>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={numberOfLines}>
+          <Text variant="caption" color="muted">
             {subtitle}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -7,7 +8,7 @@ import {
 
 import { useTheme } from '@/shared/theme/theme';
 import type { ColorName } from '@/shared/theme/tokens';
-import { TEXT_VARIANTS, type TextVariant } from '@/shared/theme/typography';
+import { FONT_WEIGHTS, TEXT_VARIANTS, type TextVariant } from '@/shared/theme/typography';
 
 interface TextStyleOptions {
   variant?: TextVariant;
@@ -36,6 +37,8 @@ export function useTextStyle({
   return {
     color: colors[color],
     fontFamily: metrics.fontFamily,
+    // A browser needs the weight for its CJK fallback. On Android it would replace the typeface.
+    fontWeight: Platform.OS === 'web' ? FONT_WEIGHTS[metrics.fontFamily] : undefined,
     fontSize,
     lineHeight: Math.round(fontSize * metrics.lineHeightRatio),
     textAlign: align,
@@ -54,5 +57,12 @@ export function Text({
   ...nativeProps
 }: TextStyleOptions & NativeTextProps): ReactNode {
   const textStyle = useTextStyle({ variant, color, align, tabular, size, maxScale });
-  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...nativeProps} />;
+  return (
+    <NativeText
+      allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
+      style={[textStyle, style]}
+      {...nativeProps}
+    />
+  );
 }

@@ -15,10 +15,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
-/** Clears the header. The bottom of the screen belongs to Start and Stop. */
-const TOP_OFFSET = 52;
 
-/** Shows the current notice. Only its action takes touches. */
+/** Shows the current notice over the header, clear of Stop and the keyboard. Only its action takes touches. */
 export function Toast(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,7 +36,7 @@ export function Toast(): ReactNode {
   if (!notice) return null;
   const { action, isError } = notice;
   return (
-    <View style={[styles.layer, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.layer, { top: insets.top + SPACING.xs }]}>
       <View role="alert" style={styles.toast}>
         <View style={styles.content}>
           {isError && <Icon icon={CircleAlert} color="background" size={20} />}

@@ -27,7 +27,7 @@ export function KitRow({ kit, selected, actions, onSelect }: KitRowProps): React
     <WaveformOption
       title={kit.name}
       subtitle={kit.description}
-      numberOfLines={kit.isBuiltIn ? undefined : 2}
+      titleLineCount={kit.isBuiltIn ? undefined : 1}
       peaks={getKitPeaks(kit.sounds)}
       previewName={kit.name}
       previewNotes={createPreviewBar(kit.sounds)}

@@ -92,6 +92,7 @@ function SummaryCell({ label, value, soundingValue, style }: SummaryCellProps): 
       <Text
         variant="caption"
         color={isPending ? 'brassText' : 'muted'}
+        numberOfLines={1}
         align="center"
         maxScale={1.2}
       >

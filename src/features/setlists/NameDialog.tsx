@@ -1,14 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import { NameField } from '@/components/NameField';
 import { Dialog } from '@/components/overlays/Dialog';
-import { nameSchema } from '@/shared/records/fieldSchemas';
-
-const nameFormSchema = object({ name: nameSchema.trim() });
+import { useNameForm } from '@/components/useNameForm';
 
 interface NameDialogProps {
   title: string;
@@ -30,10 +25,7 @@ export function NameDialog({
   ...dialogProps
 }: PropsWithChildren<NameDialogProps>): ReactNode {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: { name: initialName },
-    resolver: yupResolver(nameFormSchema),
-  });
+  const { control, formState, handleSubmit } = useNameForm(initialName);
   const submitForm = (): void => void handleSubmit(({ name }) => onSave(name))();
 
   if (hidden) return null;

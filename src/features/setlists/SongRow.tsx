@@ -44,7 +44,7 @@ export function SongRow({ record: preset, index, actions }: RecordRowProps<Prese
       aria-label={isActive ? `${label}, ${t('songs.loaded')}` : label}
       title={preset.name}
       subtitle={hasTempoColumn ? feel : tempoAndFeel}
-      numberOfLines={2}
+      titleLineCount={2}
       selected={isActive}
       leading={
         <View style={styles.position}>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CardRow } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { getRecordKey, type StoredRecord } from '@/shared/library/storedRecord';
+import { type StoredRecord } from '@/shared/library/storedRecord';
+import { getRecordKey } from '@/shared/records/recordKey';
 
 const MAX_LISTED_COUNT = 10;
 

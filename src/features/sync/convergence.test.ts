@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
-import { getRecordKey } from '@/shared/library/storedRecord';
+import { getRecordKey } from '@/shared/records/recordKey';
 import { MAX_CLOCK_SKEW_MS } from '@/shared/records/syncProtocol';
 
 import { selectIsPending } from './syncStore';

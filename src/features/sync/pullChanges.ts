@@ -1,6 +1,7 @@
 import type { LibraryStore } from '@/shared/library/libraryStore';
 import { processInSlices } from '@/shared/library/slices';
-import { getRecordKey, type StoredRecord, type StoredRecords } from '@/shared/library/storedRecord';
+import { type StoredRecord, type StoredRecords } from '@/shared/library/storedRecord';
+import { getRecordKey } from '@/shared/records/recordKey';
 import type { LibraryRecord } from '@/shared/records/records';
 
 import type { CheckpointStore } from './checkpointStore';

@@ -1,5 +1,5 @@
 import type { LibraryStore } from '@/shared/library/libraryStore';
-import { getRecordKey } from '@/shared/library/storedRecord';
+import { getRecordKey } from '@/shared/records/recordKey';
 import type { LibraryRecord } from '@/shared/records/records';
 
 import { applyPushResult, isQueued, requeueRecords } from './mergeRules';

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildRecords } from './drafts';
 import { EMPTY_VIEW } from './libraryView';
-import { getRecordKey } from './storedRecord';
+import { getRecordKey } from '../records/recordKey';
 
 const JANUARY = '2027-01-01T00:00:00.000Z';
 const FEBRUARY = '2027-02-01T00:00:00.000Z';

@@ -4,9 +4,10 @@ import type { RecordCounts } from './limits';
 import { getNextOrder } from './ordering';
 import { processInSlices } from './slices';
 import { createEditStamp } from './stamps';
-import { getRecordKey, type StoredRecords } from './storedRecord';
+import { type StoredRecords } from './storedRecord';
 import { isPlainObject } from '../records/compareVersions';
 import { parseRecord } from '../records/parseRecord';
+import { getRecordKey } from '../records/recordKey';
 import type { LibraryRecord } from '../records/records';
 
 type OrderedDraft = Exclude<RecordDraft, { kind: 'kit' }>;

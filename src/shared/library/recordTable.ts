@@ -1,12 +1,7 @@
 import { processInSlices } from './slices';
-import {
-  getKeyPrefix,
-  getRecordKey,
-  parseStoredRecord,
-  type StoredRecord,
-  type StoredRecords,
-} from './storedRecord';
+import { parseStoredRecord, type StoredRecord, type StoredRecords } from './storedRecord';
 import { compareStrings } from '../records/compareVersions';
+import { getKeyPrefix, getRecordKey } from '../records/recordKey';
 import type { RecordKind } from '../records/records';
 import type { DocumentStorage } from '../storage/documentStorage';
 

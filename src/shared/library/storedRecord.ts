@@ -1,5 +1,5 @@
 import { parseRecord } from '../records/parseRecord';
-import type { LibraryRecord, RecordKind, RecordRef } from '../records/records';
+import type { LibraryRecord } from '../records/records';
 import type { RejectionReason } from '../records/syncProtocol';
 
 const SYNC_STATUSES = ['new', 'changed', 'synced'] as const;
@@ -15,14 +15,6 @@ export interface StoredRecord {
 
 /** Every record on the device, tombstones included, by `getRecordKey`. */
 export type StoredRecords = ReadonlyMap<string, StoredRecord>;
-
-export function getKeyPrefix(kind: RecordKind): string {
-  return `${kind}:`;
-}
-
-export function getRecordKey({ kind, id }: RecordRef): string {
-  return getKeyPrefix(kind) + id;
-}
 
 export function markDirty(record: LibraryRecord, previous: StoredRecord | undefined): StoredRecord {
   return { record, syncStatus: !previous || previous.syncStatus === 'new' ? 'new' : 'changed' };

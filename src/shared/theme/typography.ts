@@ -6,6 +6,13 @@ export const FONTS = {
   marking: 'Fraunces_500Medium_Italic',
 } as const;
 
+export const FONT_WEIGHTS = {
+  [FONTS.medium]: '500',
+  [FONTS.bold]: '700',
+  [FONTS.extraBold]: '800',
+  [FONTS.marking]: '500',
+} as const;
+
 /** `maxScale` caps the user's text size where the text is already large. */
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.extraBold, fontSize: 80, lineHeightRatio: 1.15, maxScale: 1 },

@@ -5,10 +5,10 @@ import { TimeSignatureFields } from '@/components/music/TimeSignatureFields';
 import { NameField } from '@/components/NameField';
 import { Dialog } from '@/components/overlays/Dialog';
 import { Stepper } from '@/components/Stepper';
+import { useNameForm } from '@/components/useNameForm';
 import { MAX_BPM, MIN_BPM } from '@/shared/music/tempo';
 
 import { truncateText } from './truncateText';
-import { useNameForm } from './useNameForm';
 import type { Song, SongRow } from '../parsing/song';
 
 interface CorrectionDialogProps {
