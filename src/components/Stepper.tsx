@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useFormat } from '@/shared/i18n/useFormat';
-import { fitToRules, readNumberEntry } from '@/shared/music/readNumberEntry';
+import { roundAndClampNumber, parseNumberEntry } from '@/shared/music/parseNumberEntry';
 import { createThemedStyles, useTheme } from '@/shared/theme/theme';
 import { MIN_TARGET_SIZE, SPACING } from '@/shared/theme/tokens';
 
@@ -67,12 +67,12 @@ export function Stepper({
   function stepValue(delta: number): void {
     setDraft(null);
     setShowsRange(false);
-    onChange(fitToRules(value + delta, rules));
+    onChange(roundAndClampNumber(value + delta, rules));
   }
 
   function updateDraft(text: string): void {
     const initialValue = draft?.initialValue ?? value;
-    const entry = readNumberEntry(text, rules, initialValue);
+    const entry = parseNumberEntry(text, rules, initialValue);
     setDraft({ text, initialValue });
     // A value below the range may still be incomplete, so it is reported on blur.
     setShowsRange(!entry.isValid && entry.value === max);
@@ -81,7 +81,7 @@ export function Stepper({
 
   function finishDraft(): void {
     if (!draft) return;
-    const entry = readNumberEntry(draft.text, rules, draft.initialValue);
+    const entry = parseNumberEntry(draft.text, rules, draft.initialValue);
     setDraft(null);
     setShowsRange(!entry.isValid);
     if (entry.value !== value) onChange(entry.value);

@@ -37,6 +37,6 @@ test('the home screen shows every tool that is on, also after a restart', async 
   await openApp(page);
 
   for (const name of ['1-bar count-in', 'Play 1, rest 1', '5% dropped', 'Ends after 3 bars']) {
-    await expect(getButton(page, name)).toBeVisible();
+    await expect(page.getByRole('button', { name })).toBeVisible();
   }
 });

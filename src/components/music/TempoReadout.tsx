@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import type { TempoUnit } from '@/shared/music/clickSettings';
-import { readNumberEntry } from '@/shared/music/readNumberEntry';
+import { parseNumberEntry } from '@/shared/music/parseNumberEntry';
 import { MAX_BPM, MIN_BPM } from '@/shared/music/tempo';
 import { findTempoMarking } from '@/shared/music/tempoMarkings';
 import { SPACING } from '@/shared/theme/tokens';
@@ -50,11 +50,11 @@ export function TempoReadout({
   if (correctedBpm !== null && correctedBpm !== bpm) setCorrectedBpm(null);
 
   function commitText(text: string): void {
-    onChange(readNumberEntry(text, BPM_RULES, bpmBeforeEdit ?? bpm).value);
+    onChange(parseNumberEntry(text, BPM_RULES, bpmBeforeEdit ?? bpm).value);
   }
 
   function finishEditing(text: string): void {
-    const { value, isValid } = readNumberEntry(text, BPM_RULES, bpmBeforeEdit ?? bpm);
+    const { value, isValid } = parseNumberEntry(text, BPM_RULES, bpmBeforeEdit ?? bpm);
     // An unchanged field must not overwrite a tempo that the trainer has moved meanwhile.
     if (value !== bpmBeforeEdit) onChange(value);
     setCorrectedBpm(isValid ? null : value);

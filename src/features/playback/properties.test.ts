@@ -34,11 +34,11 @@ const getIntervalSec = ({ bpm, beatUnit, subdivision }) =>
   ((60 / bpm) * (4 / beatUnit)) / CLICK_COUNTS[subdivision];
 
 /** Spells a bar with one letter for each click: accent, normal or ghost. */
-const spellBar = ({ beatsPerBar, subdivision }) => {
+const serializeBar = ({ beatsPerBar, subdivision }) => {
   const ticks = 'g'.repeat(CLICK_COUNTS[subdivision] - 1);
   return `a${ticks}${`n${ticks}`.repeat(beatsPerBar - 1)}`;
 };
-const spellSounds = (sounds) =>
+const serializeSounds = (sounds) =>
   sounds.map((sound) => getSoundLabel(sound).split(' ')[1][0]).join('');
 
 /** Integrates `segments` of constant tempo, and lists the time of each click before `endSec`. */
@@ -110,7 +110,7 @@ test('a 20 s dial drag keeps the order of clicks, and their spacing within its r
       const intervals = listDifferences(sounds.map((sound) => sound.timeSec));
       const limits = [getIntervalSec(click), getIntervalSec({ ...click, bpm: turningBpm })];
       expect(sounds.length).toBeGreaterThanOrEqual(Math.floor(20 / Math.max(...limits)));
-      expect(spellSounds(sounds)).toBe(''.padEnd(sounds.length, spellBar(click)));
+      expect(serializeSounds(sounds)).toBe(''.padEnd(sounds.length, serializeBar(click)));
       expect(Math.min(...intervals)).toBeGreaterThan(Math.min(...limits) - FRAME_SEC);
       expect(Math.max(...intervals)).toBeLessThan(Math.max(...limits) + FRAME_SEC);
     }),
@@ -130,8 +130,8 @@ test('every bar is a whole bar of requested settings, queued at least 100 ms ahe
       context.advanceTime(200);
 
       const sounds = context.listPlayedSounds();
-      const requestedBars = [click, ...steps.map((step) => step.value)].map(spellBar);
-      expect(requestedBars).toEqual(expect.arrayContaining(spellSounds(sounds).split(/(?=a)/)));
+      const requestedBars = [click, ...steps.map((step) => step.value)].map(serializeBar);
+      expect(requestedBars).toEqual(expect.arrayContaining(serializeSounds(sounds).split(/(?=a)/)));
       expect(Math.min(...sounds.map((sound) => sound.leadSec))).toBeGreaterThanOrEqual(0.1);
     }),
   );

@@ -23,7 +23,7 @@ function findOverflowInPage(userTexts: string[]): string[] {
     );
   }
 
-  function leavesContainer(element: HTMLElement): boolean {
+  function overflowsContainer(element: HTMLElement): boolean {
     const text = element.getBoundingClientRect();
     const control = element.closest('button, [role=radio], [role=switch], [role=checkbox]');
     const box = control?.getBoundingClientRect();
@@ -50,7 +50,7 @@ function findOverflowInPage(userTexts: string[]): string[] {
       const text = element.textContent;
       const textNodes = [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE);
       const hasUserText = userTexts.some((userText) => text.includes(userText));
-      if (leavesContainer(element)) return [`overflows: ${text}`];
+      if (overflowsContainer(element)) return [`overflows: ${text}`];
       if (!hasUserText && isTruncated(element)) return [`truncated: ${text}`];
       return !hasUserText && textNodes.some(hasBrokenWord) ? [`broken word: ${text}`] : [];
     });

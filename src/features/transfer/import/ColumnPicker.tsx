@@ -40,7 +40,7 @@ function listColumnOptions({ rows, headerIndex }: Table): ColumnOption[] {
     });
   }
   return samplesByColumn
-    .map((samples, columnIndex) => ({ columnIndex, sampleText: samples.join(' · ') }))
+    .map((samples, columnIndex) => ({ columnIndex, sampleText: truncateText(samples.join(' · ')) }))
     .filter(({ sampleText }) => sampleText !== '');
 }
 
@@ -75,7 +75,7 @@ export function ColumnPicker({ table, onChange }: ColumnPickerProps): ReactNode 
         titleColor={isSelected ? 'brassText' : 'text'}
         title={getColumnLabel(columnIndex)}
         subtitle={sampleText}
-        numberOfLines={1}
+        titleLineCount={1}
         trailing={isSelected && <Icon icon={Check} color="brassText" />}
         onPress={() => onChange({ ...columns, [activeField]: columnIndex })}
       />

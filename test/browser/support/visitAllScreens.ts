@@ -9,7 +9,7 @@ const LIST_WITH_WARNINGS =
   'Harbour Lights - 132 bpm\nSlow Waltz (84, 3/4)\nBREAK\nEncore - 400 bpm\nNight Bus';
 
 /** Turns on everything that adds text to a screen. */
-async function seedBusyState(page: Page, language: string): Promise<void> {
+async function seedAllFeaturesEnabled(page: Page, language: string): Promise<void> {
   await seedDocument(page, 'settings', { language, visual: 'pendulum' });
   await seedDocument(page, 'click', {
     beatsPerBar: 6,
@@ -30,7 +30,7 @@ async function seedBusyState(page: Page, language: string): Promise<void> {
  * Visits every screen and the main sheets and dialogs, and calls `inspectScreen` on each. It runs
  * on the free tier, whose lock badges leave the least room for text.
  */
-export async function tourScreens(
+export async function visitAllScreens(
   page: Page,
   language: string,
   inspectScreen: (screenName: string) => Promise<void>,
@@ -68,7 +68,7 @@ export async function tourScreens(
 
   // Sheets then open without animation.
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await seedBusyState(page, language);
+  await seedAllFeaturesEnabled(page, language);
   await openApp(page, { sample: true });
 
   await inspectWhenSettled('/');

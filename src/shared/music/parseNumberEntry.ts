@@ -13,13 +13,16 @@ interface NumberEntry {
   isValid: boolean;
 }
 
-export function fitToRules(value: number, { min, max, fractionDigits }: NumberEntryRules): number {
+export function roundAndClampNumber(
+  value: number,
+  { min, max, fractionDigits }: NumberEntryRules,
+): number {
   const scale = 10 ** fractionDigits;
   return Math.min(max, Math.max(min, Math.round(value * scale) / scale));
 }
 
 /** Reads a typed number. It is clamped when out of range, and `fallback` when unreadable. */
-export function readNumberEntry(
+export function parseNumberEntry(
   text: string,
   rules: NumberEntryRules,
   fallback: number,
@@ -27,7 +30,7 @@ export function readNumberEntry(
   const typedValue = parseDecimal(text);
   if (typedValue === null) return { value: fallback, isValid: false };
   return {
-    value: fitToRules(typedValue, rules),
+    value: roundAndClampNumber(typedValue, rules),
     isValid: typedValue >= rules.min && typedValue <= rules.max,
   };
 }

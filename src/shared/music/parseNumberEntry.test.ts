@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { readNumberEntry } from './readNumberEntry';
+import { parseNumberEntry } from './parseNumberEntry';
 
-const readTempo = (text) => readNumberEntry(text, { min: 20, max: 300, fractionDigits: 1 }, 120);
+const readTempo = (text) => parseNumberEntry(text, { min: 20, max: 300, fractionDigits: 1 }, 120);
 
 test.each(['92.5', '92,5', ' 92.5 bpm', '92.5BPM', '９２．５', '９２。５', '92.46'])(
   'reads %j as 92.5',
