@@ -127,7 +127,7 @@ test.each([
   ['an HTML page', { status: 200, body: '<html>Maintenance</html>' }],
   ['an unsigned response', { status: 200, body: { signedTransactionInfo: encodeUnsigned() } }],
   ['a closed socket', 'closeSocket'],
-])('%s is a 503 and no verdict', async (_title, response) => {
+])('%s is a 503, not a refusal', async (_title, response) => {
   store.setResponse(response);
 
   await expect(verifyReceipt(await signReceipt())).rejects.toMatchObject({

@@ -94,7 +94,7 @@ test.each([
   ['an OAuth error', { status: 400, body: { error: 'invalid_grant' } }],
   ['an HTML page', { status: 200, body: '<html>Maintenance</html>' }],
   ['a closed socket', 'closeSocket'],
-])('%s is a 503 and no verdict', async (_title, response) => {
+])('%s is a 503, not a refusal', async (_title, response) => {
   store.setResponse(response);
 
   await expect(verifyReceipt()).rejects.toMatchObject({

@@ -11,8 +11,8 @@ const LICENSE_TESTER_PURCHASE_TYPE = 0;
 /** The token becomes a URL path segment, where `.` or `..` would select another endpoint. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]*$/;
 
-/** Status 400 or 404 alone is no verdict: a wrong package name or service account causes both. */
-const VERDICT_BY_REASON = new Map<string | undefined, ReceiptErrorCode>([
+/** Status 400 or 404 alone is no refusal: a wrong package name or service account causes both. */
+const ERROR_CODE_BY_REASON = new Map<string | undefined, ReceiptErrorCode>([
   ['invalid', 'invalidReceipt'],
   ['purchaseTokenNotFound', 'invalidReceipt'],
   ['purchaseTokenNoLongerValid', 'invalidReceipt'],
@@ -34,8 +34,8 @@ interface RequestFailure {
 
 function throwRequestFailure({ code, response }: RequestFailure): never {
   const reason = response?.data?.error?.errors?.[0]?.reason;
-  const verdict = VERDICT_BY_REASON.get(reason);
-  if (verdict) throw new ApiError(verdict, `Google Play refused the receipt: ${reason}`);
+  const errorCode = ERROR_CODE_BY_REASON.get(reason);
+  if (errorCode) throw new ApiError(errorCode, `Google Play refused the receipt: ${reason}`);
 
   const details = JSON.stringify({ status: response?.status, code, reason });
   throw new Error(`purchases.products.get failed: ${details}`);

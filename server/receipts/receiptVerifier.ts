@@ -7,11 +7,11 @@ export const STORE_TIMEOUT_MS = 8000;
 
 /**
  * Resolves to the purchase key, which is the same on every device of one store account. Rejects
- * with an `ApiError`: a `ReceiptErrorCode` for a verdict, or `storeUnavailable` when there is none.
+ * with an `ApiError`: a `ReceiptErrorCode` for a refused receipt, otherwise `storeUnavailable`.
  */
 export type ReceiptVerifier = (storeReceipt: StoreReceipt) => Promise<string>;
 
-/** Resolves to the purchase key. Throws an `ApiError` for a verdict, and for nothing else. */
+/** Resolves to the purchase key. Throws an `ApiError` only for a refused receipt. */
 export type PlatformVerifier = (receipt: string) => Promise<string>;
 
 function applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {

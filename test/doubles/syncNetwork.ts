@@ -40,7 +40,7 @@ export function installSyncNetwork(getNowMs = () => Date.now()) {
     };
   }
 
-  async function respond(request: InternalAxiosRequestConfig): Promise<Response> {
+  async function handleRequest(request: InternalAxiosRequestConfig): Promise<Response> {
     try {
       const body = await routeRequest(request);
       return { status: body ? 200 : 204, data: JSON.stringify(body) };
@@ -52,7 +52,7 @@ export function installSyncNetwork(getNowMs = () => Date.now()) {
 
   axios.defaults.adapter = async (config) => {
     const intercept = interceptorsByUrl.get(config.baseURL);
-    const response = await intercept(config, () => respond(config));
+    const response = await intercept(config, () => handleRequest(config));
     return { data: '', headers: {}, statusText: '', config, ...response };
   };
 

@@ -100,7 +100,7 @@ async function createSimulation(skewsMs) {
     await (action.type === 'sync' ? attemptSync(action) : mutateLibrary(action));
   }
 
-  async function settleDevices() {
+  async function syncAllDevices() {
     for (const { sync } of devices) {
       // A restamped record needs a second push.
       for (let round = 0; round < 2 && selectIsPending(sync.getState()); round += 1) {
@@ -110,7 +110,7 @@ async function createSimulation(skewsMs) {
     for (const { sync } of devices) await sync.syncNow();
   }
 
-  return { network, devices, edits, runStep, settleDevices };
+  return { network, devices, edits, runStep, syncAllDevices };
 }
 
 function mapLiveRecords(records) {
@@ -146,7 +146,7 @@ it(
       vi.clearAllTimers();
       const simulation = await createSimulation(skewsMs);
       for (const step of steps) await simulation.runStep(step);
-      await simulation.settleDevices();
+      await simulation.syncAllDevices();
 
       const serverRecords = await simulation.network.listServerRecords();
       for (const { library, sync } of simulation.devices) {

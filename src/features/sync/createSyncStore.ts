@@ -71,7 +71,7 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
     await catchSyncError(checkpoint.updateCheckpoint({ cursor: null, hasSkippedRecords: false }));
   }
 
-  async function forgetAccount(): Promise<void> {
+  async function resetCheckpoint(): Promise<void> {
     await catchSyncError(checkpoint.updateCheckpoint(EMPTY_CHECKPOINT));
   }
 
@@ -110,7 +110,7 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
     },
 
     async mergeWithNewAccount() {
-      await enqueueTask(forgetAccount);
+      await enqueueTask(resetCheckpoint);
       await scheduler.requestSync();
     },
 
@@ -119,7 +119,7 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
         const error = await catchSyncError(runWithSession((session) => session.deleteAccount()));
         if (error) return false;
         settings.updateSettings({ syncEnabled: false });
-        await forgetAccount();
+        await resetCheckpoint();
         return true;
       }),
   };

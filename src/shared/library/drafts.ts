@@ -5,7 +5,7 @@ import { getNextOrder } from './ordering';
 import { processInSlices } from './slices';
 import { createEditStamp } from './stamps';
 import { type StoredRecords } from './storedRecord';
-import { isPlainObject } from '../records/compareVersions';
+import { isPlainObject } from '../records/isPlainObject';
 import { parseRecord } from '../records/parseRecord';
 import { getRecordKey } from '../records/recordKey';
 import type { LibraryRecord } from '../records/records';

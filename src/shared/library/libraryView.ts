@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { LibraryState } from './libraryStore';
 import { compareOrder } from './ordering';
 import type { StoredRecords } from './storedRecord';
-import { compareStrings } from '../records/compareVersions';
+import { compareStrings } from '../records/compareStrings';
 import type { CustomKit, Preset, Setlist } from '../records/records';
 
 export type LibraryView = Omit<LibraryState, 'isLoaded'>;

@@ -48,21 +48,25 @@ describe('the free tier', () => {
 
 const EXPECTED_LIMITS = { setlist: 1, preset: 3, kit: 0 };
 
-/** The drafts that each action saves. `pick` selects one item of a list, or none if it is empty. */
+/** The drafts that each action saves. `selectItem` returns one item of a list, or none. */
 const SAVE_ACTIONS = {
   newSetlist: ({ createId }) => [createSetlistDraft(createId())],
   newKit: ({ createId }) => [createKitDraft(createId())],
-  addSong: ({ createId, pick, setlists }) =>
-    pick(setlists).map(({ id }) => createPresetDraft(createId(), id)),
+  addSong: ({ createId, selectItem, setlists }) =>
+    selectItem(setlists).map(({ id }) => createPresetDraft(createId(), id)),
   saveAsPreset({ createId, setlists: [setlist = createSetlistDraft(createId())] }) {
     return [setlist, createPresetDraft(createId(), setlist.id)];
   },
-  duplicateSong: ({ createId, pick, presets }) =>
-    pick(presets).map((preset) => ({ ...preset, id: createId() })),
-  copySong: ({ createId, pick, presets, setlists }) =>
-    pick(presets).map((preset) => ({ ...preset, id: createId(), setlistId: setlists.at(-1).id })),
-  duplicateSetlist: ({ createId, pick, presets, setlists }) =>
-    pick(setlists).flatMap(({ id }) => {
+  duplicateSong: ({ createId, selectItem, presets }) =>
+    selectItem(presets).map((preset) => ({ ...preset, id: createId() })),
+  copySong: ({ createId, selectItem, presets, setlists }) =>
+    selectItem(presets).map((preset) => ({
+      ...preset,
+      id: createId(),
+      setlistId: setlists.at(-1).id,
+    })),
+  duplicateSetlist: ({ createId, selectItem, presets, setlists }) =>
+    selectItem(setlists).flatMap(({ id }) => {
       const setlistId = createId();
       const copies = presets
         .filter((preset) => preset.setlistId === id)
@@ -74,9 +78,10 @@ const SAVE_ACTIONS = {
     const presets = Array.from({ length: index }, () => createPresetDraft(createId(), id));
     return [createSetlistDraft(id), ...presets];
   },
-  undoDelete: ({ pick, deletedRecords }) => pick(deletedRecords),
-  restoreBackup: ({ pick, backups }) => pick(backups).flat(),
-  rename: ({ pick, records }) => pick(records).map((record) => ({ ...record, name: 'Renamed' })),
+  undoDelete: ({ selectItem, deletedRecords }) => selectItem(deletedRecords),
+  restoreBackup: ({ selectItem, backups }) => selectItem(backups).flat(),
+  rename: ({ selectItem, records }) =>
+    selectItem(records).map((record) => ({ ...record, name: 'Renamed' })),
 };
 const OTHER_ACTIONS = ['delete', 'delete', 'purchase', 'refund', 'refund', 'restart'];
 
@@ -111,7 +116,7 @@ async function runActions(actions) {
 
   for (const { name, index, tapCount } of actions) {
     const { library, backend } = opened;
-    const pick = (items) => (items.length > 0 ? [items[index % items.length]] : []);
+    const selectItem = (items) => (items.length > 0 ? [items[index % items.length]] : []);
     const visible = listRecords(library);
     history.backups.unshift(visible.records);
 
@@ -120,7 +125,7 @@ async function runActions(actions) {
     } else if (name === 'restart') {
       opened = await openTestLibrary({ backend, isPremium: () => isPremium });
     } else if (name === 'delete') {
-      for (const record of pick(visible.records)) {
+      for (const record of selectItem(visible.records)) {
         const deleted = [
           record,
           ...visible.presets.filter(({ setlistId }) => setlistId === record.id),
@@ -130,7 +135,13 @@ async function runActions(actions) {
         await library.deleteRecord(record);
       }
     } else {
-      const context = { ...visible, ...history, pick, index, createId: library.createRecordId };
+      const context = {
+        ...visible,
+        ...history,
+        selectItem,
+        index,
+        createId: library.createRecordId,
+      };
       const taps = Array.from({ length: tapCount }, () => SAVE_ACTIONS[name](context));
       const results = await Promise.all(taps.map((drafts) => library.saveRecords(drafts)));
       taps.forEach((drafts, tapIndex) => {

@@ -37,7 +37,7 @@ it('puts the row at toIndex and keeps the sequence of the others', () => {
   fc.assert(property, { numRuns: 1000 });
 });
 
-it('writes only integer orders that PostgreSQL can store', () => {
+it('writes only integer orders within ±MAX_ORDER', () => {
   const property = fc.property(move, ({ rows, id, toIndex }) =>
     planMove(rows, id, toIndex).every(
       ({ order }) => Number.isInteger(order) && Math.abs(order) <= MAX_ORDER,

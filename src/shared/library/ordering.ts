@@ -1,5 +1,5 @@
 import { createMoveStamp } from './stamps';
-import { compareStrings } from '../records/compareVersions';
+import { compareStrings } from '../records/compareStrings';
 import { MAX_ORDER } from '../records/fieldSchemas';
 import type { Preset, Setlist } from '../records/records';
 

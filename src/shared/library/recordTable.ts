@@ -1,6 +1,6 @@
 import { processInSlices } from './slices';
 import { parseStoredRecord, type StoredRecord, type StoredRecords } from './storedRecord';
-import { compareStrings } from '../records/compareVersions';
+import { compareStrings } from '../records/compareStrings';
 import { getKeyPrefix, getRecordKey } from '../records/recordKey';
 import type { RecordKind } from '../records/records';
 import type { DocumentStorage } from '../storage/documentStorage';

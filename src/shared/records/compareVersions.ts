@@ -1,13 +1,6 @@
+import { compareStrings } from './compareStrings';
+import { isPlainObject } from './isPlainObject';
 import type { LibraryRecord } from './records';
-
-export function compareStrings(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
-
-export function isPlainObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** Serialises with sorted keys, so that equal content gives equal text on every device. */
 function toCanonicalJson(record: LibraryRecord): string {

@@ -54,7 +54,7 @@ it.each([
 });
 
 it('throws nothing but a ValidationError, whatever a field holds', () => {
-  const damagedRecord = fc
+  const mutatedRecord = fc
     .constantFrom(SETLIST, PRESET, KIT)
     .chain((record) =>
       fc
@@ -64,7 +64,7 @@ it('throws nothing but a ValidationError, whatever a field holds', () => {
         )
         .map(([field, value]) => JSON.parse(JSON.stringify({ ...record, [field]: value }))),
     );
-  const property = fc.property(damagedRecord, (record) => {
+  const property = fc.property(mutatedRecord, (record) => {
     try {
       parseRecord(record);
     } catch (error) {

@@ -1,7 +1,7 @@
 import type { Schema } from 'yup';
 
 import type { DocumentStorage } from './documentStorage';
-import { isPlainObject } from '../records/compareVersions';
+import { isPlainObject } from '../records/isPlainObject';
 import type { ReadonlyStore } from '../store/createStoreContext';
 
 /** Describes one stored object, such as the settings. */

@@ -5,7 +5,11 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useRequestUnlock } from '@/features/premium';
 
-export function FreeLimitCard({ freeSlotCount }: { freeSlotCount: number }): ReactNode {
+export function FreeLimitCard({
+  remainingFreeSongCount,
+}: {
+  remainingFreeSongCount: number;
+}): ReactNode {
   const { t } = useTranslation();
   const requestUnlock = useRequestUnlock();
   return (
@@ -13,8 +17,8 @@ export function FreeLimitCard({ freeSlotCount }: { freeSlotCount: number }): Rea
       <ListRow
         title={t('transfer.preview.unlock')}
         subtitle={
-          freeSlotCount > 0
-            ? t('transfer.preview.freeSlots', { count: freeSlotCount })
+          remainingFreeSongCount > 0
+            ? t('transfer.preview.freeSlots', { count: remainingFreeSongCount })
             : t('transfer.preview.noFreeSlots')
         }
         locked

@@ -35,8 +35,11 @@ interface ImportPreviewProps {
 export function ImportPreview({ songList, setlistId, onStartOver }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const isLibraryLoaded = useLibraryState((state) => state.isLoaded);
-  const { setlist, freeSlotCount, remainingCapacity } = useImportDestination(setlistId);
-  const { rows, table, hasEdits, editRow, changeColumns } = usePreviewRows(songList, freeSlotCount);
+  const { setlist, remainingFreeSongCount, remainingCapacity } = useImportDestination(setlistId);
+  const { rows, table, hasEdits, editRow, changeColumns } = usePreviewRows(
+    songList,
+    remainingFreeSongCount,
+  );
   const { progress, discardDialog, saveRows } = useSaveImport(setlist);
   const nameForm = useNameForm(songList.title || t('transfer.preview.defaultSetlistName'));
   const [showsWarningsOnly, setShowsWarningsOnly] = useState(false);
@@ -83,7 +86,7 @@ export function ImportPreview({ songList, setlistId, onStartOver }: ImportPrevie
         label={t('transfer.preview.import', { count: selectedRows.length })}
         variant="primary"
         size="large"
-        locked={selectedRows.length > freeSlotCount}
+        locked={selectedRows.length > remainingFreeSongCount}
         busy={isSaving || !isLibraryLoaded}
         disabled={selectedRows.length === 0 || excessCount > 0}
         onPress={() => importSelectedRows()}
@@ -109,7 +112,9 @@ export function ImportPreview({ songList, setlistId, onStartOver }: ImportPrevie
             label={t('transfer.preview.setlistName')}
           />
         )}
-        {songRows.length > freeSlotCount && <FreeLimitCard freeSlotCount={freeSlotCount} />}
+        {songRows.length > remainingFreeSongCount && (
+          <FreeLimitCard remainingFreeSongCount={remainingFreeSongCount} />
+        )}
         {table && <ColumnPicker table={table} onChange={changeColumns} />}
       </PreviewList>
       {discardDialog}

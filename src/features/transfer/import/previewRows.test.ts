@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 
 import { applyRowEdits } from './previewRows';
-import { readLineList } from '../parsing/readLineList';
+import { parseLineList } from '../parsing/parseLineList';
 
-const ROWS = readLineList(['Slow Waltz - 84', 'BREAK', 'Night Bus', '1979 - 127']);
+const ROWS = parseLineList(['Slow Waltz - 84', 'BREAK', 'Night Bus', '1979 - 127']);
 
 it('selects the first songs that fit, and no heading', () => {
   const selection = applyRowEdits(ROWS, new Map(), 2).map(({ isSelected }) => isSelected);

@@ -7,7 +7,7 @@ interface ImportDestination {
   /** Undefined when the import creates a setlist. */
   setlist: Setlist | undefined;
   /** How many more songs the user's tier allows. Infinite for a premium user. */
-  freeSlotCount: number;
+  remainingFreeSongCount: number;
   /** How many more songs the library can hold. */
   remainingCapacity: number;
 }
@@ -22,7 +22,7 @@ export function useImportDestination(setlistId: string | undefined): ImportDesti
 
   return {
     setlist: setlists.find(({ id }) => id === setlistId) ?? fallbackSetlist,
-    freeSlotCount: isPremium ? Infinity : Math.max(0, FREE_LIMITS.preset - presetCount),
+    remainingFreeSongCount: isPremium ? Infinity : Math.max(0, FREE_LIMITS.preset - presetCount),
     remainingCapacity: LIBRARY_CAPACITY.preset - presetCount,
   };
 }

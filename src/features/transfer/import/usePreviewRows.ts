@@ -5,7 +5,7 @@ import { useCustomKitIds } from './useCustomKitIds';
 import type { ColumnMap } from '../parsing/keywords';
 import type { SongList } from '../parsing/parseSongList';
 import type { Table } from '../parsing/parseTable';
-import { readTableRows } from '../parsing/readTableRows';
+import { parseTableRows } from '../parsing/parseTableRows';
 
 interface PreviewRows {
   rows: PreviewRow[];
@@ -31,7 +31,7 @@ export function usePreviewRows(initialList: SongList, maxSelectedCount: number):
   function changeColumns(columns: ColumnMap): void {
     if (!songList.table) return;
     const table = { ...songList.table, columns };
-    setSongList({ ...songList, table, rows: readTableRows(table, customKitIds) });
+    setSongList({ ...songList, table, rows: parseTableRows(table, customKitIds) });
   }
 
   return { rows, table: songList.table, hasEdits: edits.size > 0, editRow, changeColumns };

@@ -2,8 +2,8 @@ import { LIBRARY_CAPACITY } from '@/shared/library/limits';
 
 import { isSectionLabel } from './keywords';
 import { parseTable, type Table } from './parseTable';
-import { isEmptyLine, readLineList } from './readLineList';
-import { readTableRows } from './readTableRows';
+import { isEmptyLine, parseLineList } from './parseLineList';
+import { parseTableRows } from './parseTableRows';
 import { isHeadingRow, type SongRow } from './song';
 import { assertSizeWithinLimit, MAX_LIST_MEGABYTES } from '../sizeLimits';
 import { TransferError } from '../transferError';
@@ -28,7 +28,7 @@ const DELIMITER_HINT = /^\s*"?sep=.+\n/;
 /** Word processors and Apple's Notes put these on the clipboard for a soft line break. */
 const LINE_BREAK = /[\n\v\u2028\u2029]/;
 
-/** Reads a pasted or opened list. Throws a `TransferError` when it is refused as a whole. */
+/** Parses a pasted or opened list. Throws a `TransferError` when it is refused as a whole. */
 export function parseSongList(input: string, customKitIds: readonly string[] = []): SongList {
   // A UTF-16 code unit takes at least one byte in UTF-8.
   assertSizeWithinLimit(input.length, MAX_LIST_MEGABYTES);
@@ -42,7 +42,7 @@ export function parseSongList(input: string, customKitIds: readonly string[] = [
     throw new TransferError('tooManyRows', { maxCount: MAX_SONG_COUNT });
 
   const table = parseTable(text);
-  const rows = table ? readTableRows(table, customKitIds) : readLineList(lines);
+  const rows = table ? parseTableRows(table, customKitIds) : parseLineList(lines);
   const songCount = rows.filter((row) => !isHeadingRow(row)).length;
   if (songCount === 0) throw new TransferError('noSongs');
   if (songCount > MAX_SONG_COUNT)

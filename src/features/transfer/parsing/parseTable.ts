@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { unescapeFormula } from './formulaEscape';
 import { inferColumns, isTempoCell } from './inferColumns';
 import { matchHeaderCells, type ColumnMap } from './keywords';
-import { hasListMarker, isEmptyLine } from './readLineList';
+import { hasListMarker, isEmptyLine } from './parseLineList';
 import { splitSongLine } from './splitSongLine';
 import { TransferError } from '../transferError';
 
@@ -28,7 +28,7 @@ export function countFilledCells(row: readonly string[]): number {
   return row.filter((cell) => cell !== '').length;
 }
 
-function cleanRows(rows: string[][]): string[][] {
+function normalizeRows(rows: string[][]): string[][] {
   return rows
     .filter((row) => !row.every(isEmptyLine))
     .map((row) => row.slice(0, MAX_COLUMN_COUNT).map((cell) => unescapeFormula(cell.trim())));
@@ -36,7 +36,7 @@ function cleanRows(rows: string[][]): string[][] {
 
 function parseSampleRows(text: string, delimiter: string): string[][] {
   const { data } = Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT });
-  return cleanRows(data);
+  return normalizeRows(data);
 }
 
 /** True for a row that the line reader understands better, such as `1. Night Bus, 96`. */
@@ -109,5 +109,5 @@ export function parseTable(text: string): Table | null {
     const lineNumber = text.slice(0, quoteError.index).split('\n').length;
     throw new TransferError('unbalancedQuote', { lineNumber });
   }
-  return { ...layout, rows: cleanRows(data) };
+  return { ...layout, rows: normalizeRows(data) };
 }

@@ -36,8 +36,8 @@ function countTitleRows({ rows, headerIndex }: Table): number {
   return Math.max(0, firstFullRowIndex);
 }
 
-/** Reads each row of `table` but its header through `table.columns`. */
-export function readTableRows(table: Table, customKitIds: readonly string[]): SongRow[] {
+/** Parses each row of `table` but its header through `table.columns`. */
+export function parseTableRows(table: Table, customKitIds: readonly string[]): SongRow[] {
   const { rows, headerIndex, columns } = table;
   const header = rows[headerIndex];
   const titleCount = countTitleRows(table);
@@ -45,7 +45,7 @@ export function readTableRows(table: Table, customKitIds: readonly string[]): So
   const maxCellCount = getMaxCellCount(rows[titleCount] ?? [], bodyRows);
   const headerText = joinCells(header ?? []);
 
-  function readBodyRow(row: string[], index: number): SongRow {
+  function parseBodyRow(row: string[], index: number): SongRow {
     const sourceText = joinCells(row);
     const cells = selectCells(row, columns);
     const { name, tempo = '' } = cells;
@@ -63,5 +63,5 @@ export function readTableRows(table: Table, customKitIds: readonly string[]): So
   }
 
   const titleRows = rows.slice(0, titleCount).map(joinCells).map(createHeadingRow);
-  return [...titleRows, ...bodyRows.map(readBodyRow)];
+  return [...titleRows, ...bodyRows.map(parseBodyRow)];
 }

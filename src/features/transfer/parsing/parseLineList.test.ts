@@ -4,16 +4,16 @@ import { describe, expect, it } from 'vitest';
 import { clickSettingsSchema } from '@/shared/records/clickSchemas';
 import { nameSchema } from '@/shared/records/fieldSchemas';
 
-import { isEmptyLine, readLineList } from './readLineList';
+import { isEmptyLine, parseLineList } from './parseLineList';
 import { isHeadingRow } from './song';
 
-function readLine(line) {
-  const [{ song, flags }] = readLineList([line]);
+function parseLine(line) {
+  const [{ song, flags }] = parseLineList([line]);
   return { ...song, flagCodes: flags.map(({ code }) => code) };
 }
 
-function readSongNames(lines) {
-  return readLineList(lines)
+function parseSongNames(lines) {
+  return parseLineList(lines)
     .filter((row) => !isHeadingRow(row))
     .map(({ song }) => song.name);
 }
@@ -37,7 +37,7 @@ describe('a line', () => {
     ['5.15 - 100', '5.15', 100],
     ['夜のバス（９６）', '夜のバス', 96],
   ])('%s gives a name and a tempo', (line, name, bpm) => {
-    expect(readLine(line)).toMatchObject({ name, bpm, flagCodes: [] });
+    expect(parseLine(line)).toMatchObject({ name, bpm, flagCodes: [] });
   });
 
   it.each([
@@ -47,7 +47,7 @@ describe('a line', () => {
     'Slow Waltz,3/4,84 bpm',
     'Slow Waltz - 84 bpm 3/4',
   ])('%s gives a time signature', (line) => {
-    expect(readLine(line)).toMatchObject({
+    expect(parseLine(line)).toMatchObject({
       name: 'Slow Waltz',
       bpm: 84,
       beatsPerBar: 3,
@@ -64,11 +64,11 @@ describe('a line', () => {
     'Summer (1969)',
     'Night Bus - 3:45',
   ])('%s is a name without a tempo', (line) => {
-    expect(readLine(line)).toMatchObject({ name: line, bpm: 120, flagCodes: ['tempoMissing'] });
+    expect(parseLine(line)).toMatchObject({ name: line, bpm: 120, flagCodes: ['tempoMissing'] });
   });
 
   it.each(['Jig ♩.=72 6/8', 'Jig (dotted quarter = 72, 6/8)'])('%s gives a tempo unit', (line) => {
-    expect(readLine(line)).toMatchObject({
+    expect(parseLine(line)).toMatchObject({
       name: 'Jig',
       bpm: 72,
       tempoUnit: 'dottedQuarter',
@@ -84,13 +84,13 @@ describe('a line', () => {
     ['Night Bus 96', 96, 'tempoAmbiguous'],
     ['Night Bus ♩. = 72', 108, 'tempoConverted'],
   ])('%s is kept at %d BPM and flagged', (line, bpm, flagCode) => {
-    expect(readLine(line)).toMatchObject({ name: 'Night Bus', bpm, flagCodes: [flagCode] });
+    expect(parseLine(line)).toMatchObject({ name: 'Night Bus', bpm, flagCodes: [flagCode] });
   });
 
   it.each(['Night Bus - 96 (capo 2)', 'Night Bus (capo 2, 96)'])(
     '%s reports the unused text',
     (line) => {
-      expect(readLineList([line])).toMatchObject([
+      expect(parseLineList([line])).toMatchObject([
         { song: { name: 'Night Bus', bpm: 96 }, flags: [{ code: 'textIgnored', text: 'capo 2' }] },
       ]);
     },
@@ -107,22 +107,22 @@ describe('a line', () => {
     '## Acoustic',
     'Spares:',
   ])('%s is a heading', (line) => {
-    expect(readLine(line).flagCodes).toEqual(['heading']);
+    expect(parseLine(line).flagCodes).toEqual(['heading']);
   });
 
   it('is a song when a section word has a tempo', () => {
-    expect(readLine('Encore - 120')).toMatchObject({ name: 'Encore', flagCodes: [] });
+    expect(parseLine('Encore - 120')).toMatchObject({ name: 'Encore', flagCodes: [] });
   });
 });
 
 describe('a list', () => {
   it('does not flag trailing numbers when most lines end in one', () => {
-    const rows = readLineList(['Night Bus 96', 'Route 66 140', 'Slow Waltz 84']);
+    const rows = parseLineList(['Night Bus 96', 'Route 66 140', 'Slow Waltz 84']);
     expect(rows.flatMap(({ flags }) => flags)).toEqual([]);
   });
 
   it('drops unpunctuated numbers that count up', () => {
-    expect(readSongNames(['1 Night Bus', '2 Slow Waltz', '3 2 Doors Down'])).toEqual([
+    expect(parseSongNames(['1 Night Bus', '2 Slow Waltz', '3 2 Doors Down'])).toEqual([
       'Night Bus',
       'Slow Waltz',
       '2 Doors Down',
@@ -131,15 +131,15 @@ describe('a list', () => {
 
   it('keeps leading numbers that do not count up', () => {
     const lines = ['2 Doors Down', '9 to 5', '99 Balloons'];
-    expect(readSongNames(lines)).toEqual(lines);
+    expect(parseSongNames(lines)).toEqual(lines);
   });
 
   it('treats the line above the numbering as a title', () => {
-    expect(readSongNames(['Gig 25', '1. Night Bus'])).toEqual(['Night Bus']);
+    expect(parseSongNames(['Gig 25', '1. Night Bus'])).toEqual(['Night Bus']);
   });
 
   it('keeps the first of double-spaced names', () => {
-    expect(readSongNames(['Night Bus', '', 'Slow Waltz'])).toEqual(['Night Bus', 'Slow Waltz']);
+    expect(parseSongNames(['Night Bus', '', 'Slow Waltz'])).toEqual(['Night Bus', 'Slow Waltz']);
   });
 });
 
@@ -164,7 +164,7 @@ describe('fuzzing', () => {
   it('gives one valid song for every non-empty line', () => {
     fc.assert(
       fc.property(fc.array(line, { maxLength: 6 }), (lines) => {
-        const rows = readLineList(lines);
+        const rows = parseLineList(lines);
 
         expect(rows).toHaveLength(lines.filter((text) => !isEmptyLine(text)).length);
         for (const { song } of rows) {

@@ -59,8 +59,8 @@ function startsWithTitle(lines: readonly string[], [first, second]: readonly Lis
   return precedesGap && (Boolean(second.cells.tempo) || isHeading(second));
 }
 
-/** Reads trimmed `lines` that hold one song each. */
-export function readLineList(lines: readonly string[]): SongRow[] {
+/** Parses trimmed `lines` that hold one song each. */
+export function parseLineList(lines: readonly string[]): SongRow[] {
   const contentLines = lines.filter((line) => !isEmptyLine(line));
   const markerPattern = hasPlainNumbering(contentLines) ? PLAIN_NUMBER : LIST_MARKER;
   const items = contentLines.map((line) => splitListItem(line, markerPattern));

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { parseSongList } from './parseSongList';
-import { readTableRows } from './readTableRows';
+import { parseTableRows } from './parseTableRows';
 
-function readRows(...lines) {
+function parseRows(...lines) {
   return parseSongList(lines.join('\n')).rows.map(({ song, flags }) => ({
     ...song,
     flagCodes: flags.map(({ code }) => code),
@@ -27,15 +27,15 @@ describe('headers', () => {
     ['zh-Hans', '歌名;速度;拍号'],
     ['zh-Hant', '標題;速度;拍號'],
   ])('are recognised in %s', (_language, header) => {
-    expect(readRows(`#;${header}`, '101;Slow Waltz;84;3')).toMatchObject([
+    expect(parseRows(`#;${header}`, '101;Slow Waltz;84;3')).toMatchObject([
       { name: 'Slow Waltz', bpm: 84, beatsPerBar: 3, beatUnit: 4, flagCodes: [] },
     ]);
   });
 
   it('do not take Set Name or Album Name for the name', () => {
-    expect(readRows('Set Name,Album Name,Name,BPM', 'Friday,Low Tide,Night Bus,96')).toMatchObject([
-      { name: 'Night Bus' },
-    ]);
+    expect(parseRows('Set Name,Album Name,Name,BPM', 'Friday,Low Tide,Night Bus,96')).toMatchObject(
+      [{ name: 'Night Bus' }],
+    );
   });
 
   it('leave the name column to the user when none is named', () => {
@@ -43,17 +43,17 @@ describe('headers', () => {
   });
 
   it('are not needed for a column of time signatures', () => {
-    expect(readRows('Song,BPM,Time', 'Slow Waltz,84,3/4')).toMatchObject([{ beatsPerBar: 3 }]);
+    expect(parseRows('Song,BPM,Time', 'Slow Waltz,84,3/4')).toMatchObject([{ beatsPerBar: 3 }]);
   });
 
   it('prefer BPM to Tempo', () => {
-    expect(readRows('Song,Tempo,BPM', 'Night Bus,Medium,96')).toMatchObject([
+    expect(parseRows('Song,Tempo,BPM', 'Night Bus,Medium,96')).toMatchObject([
       { bpm: 96, flagCodes: [] },
     ]);
   });
 
   it('are not found in a song that is named like one', () => {
-    expect(readRows('Name, 148', 'Night Bus, 96')).toMatchObject([
+    expect(parseRows('Name, 148', 'Night Bus, 96')).toMatchObject([
       { name: 'Name' },
       { name: 'Night Bus' },
     ]);
@@ -61,7 +61,7 @@ describe('headers', () => {
 
   it('give way to the columns that the user chooses', () => {
     const { table } = parseSongList('Song,BPM,Live\nNight Bus,96,104');
-    const [row] = readTableRows({ ...table, columns: { name: 0, tempo: 2 } }, []);
+    const [row] = parseTableRows({ ...table, columns: { name: 0, tempo: 2 } }, []);
     expect(row.song.bpm).toBe(104);
   });
 });
@@ -80,7 +80,7 @@ describe('cells', () => {
     ['350', 300, ['tempoOutOfRange']],
     ['96 then 140', 96, ['tempoAmbiguous']],
   ])('tempo "%s" gives %d', (text, bpm, flagCodes) => {
-    expect(readRows('Song;BPM', `Night Bus;${text}`)).toMatchObject([{ bpm, flagCodes }]);
+    expect(parseRows('Song;BPM', `Night Bus;${text}`)).toMatchObject([{ bpm, flagCodes }]);
   });
 
   it.each([
@@ -94,13 +94,13 @@ describe('cells', () => {
     ['2+2+3/8', 4, 4, ['signatureUnreadable']],
     ['6/8, 3/4', 4, 4, ['signatureUnreadable']],
   ])('time signature "%s" gives %d/%d', (text, beatsPerBar, beatUnit, flagCodes) => {
-    expect(readRows('Song;BPM;Meter', `Night Bus;96;${text}`)).toMatchObject([
+    expect(parseRows('Song;BPM;Meter', `Night Bus;96;${text}`)).toMatchObject([
       { beatsPerBar, beatUnit, flagCodes },
     ]);
   });
 
   it('a long name is cut at 60 code points and flagged', () => {
-    expect(readRows('Song,BPM', `${'🎷'.repeat(61)},96`)).toMatchObject([
+    expect(parseRows('Song,BPM', `${'🎷'.repeat(61)},96`)).toMatchObject([
       { name: '🎷'.repeat(60), flagCodes: ['nameTooLong'] },
     ]);
   });
@@ -112,7 +112,7 @@ describe('cells', () => {
     ['Tempo Unit', 'whole', 'settingIgnored'],
     ['Trainer Start BPM', '80', 'trainerIgnored'],
   ])('an invalid %s is flagged', (header, text, flagCode) => {
-    expect(readRows(`Song,BPM,${header}`, `Night Bus,96,${text}`)).toMatchObject([
+    expect(parseRows(`Song,BPM,${header}`, `Night Bus,96,${text}`)).toMatchObject([
       { flagCodes: [flagCode] },
     ]);
   });
@@ -120,23 +120,23 @@ describe('cells', () => {
 
 describe('rows', () => {
   it('flags a row with too many cells', () => {
-    expect(readRows('Song,BPM', 'Night Bus,92,5')).toMatchObject([
+    expect(parseRows('Song,BPM', 'Night Bus,92,5')).toMatchObject([
       { bpm: 92, flagCodes: ['tooManyCells'] },
     ]);
   });
 
   it('accepts a delimiter at the end of every row', () => {
-    expect(readRows('Song,BPM', 'Night Bus,96,', 'Slow Waltz,84,')).toMatchObject([
+    expect(parseRows('Song,BPM', 'Night Bus,96,', 'Slow Waltz,84,')).toMatchObject([
       { flagCodes: [] },
       { flagCodes: [] },
     ]);
   });
 
   it('keeps a row that has a tempo but no name', () => {
-    expect(readRows('Song,BPM', ',96')).toMatchObject([{ bpm: 96, flagCodes: ['nameMissing'] }]);
+    expect(parseRows('Song,BPM', ',96')).toMatchObject([{ bpm: 96, flagCodes: ['nameMissing'] }]);
   });
 
   it.each(['BREAK,', 'Song,BPM', 'Total,96'])('treats "%s" as a heading', (line) => {
-    expect(readRows('Song,BPM', 'Night Bus,96', line)[1].flagCodes).toEqual(['heading']);
+    expect(parseRows('Song,BPM', 'Night Bus,96', line)[1].flagCodes).toEqual(['heading']);
   });
 });
