@@ -14,7 +14,7 @@ export interface Checkpoint {
   accountId: string | null;
   epoch: string | null;
   cursor: string | null;
-  /** The cursor has passed records that this version of the app cannot parse. */
+  /** The cursor has passed records that the app could not parse or could not overwrite. */
   hasSkippedRecords: boolean;
   lastSyncedAtMs: number | null;
 }

@@ -90,7 +90,8 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
     if (!store.getState().isActive) return;
     const records = library.getStoredRecords();
     const queuedCount = [...records.values()].filter(isQueued).length;
-    store.setState({ queuedCount, rejectedRecords: listRejectedRecords(records) });
+    const rejectedRecords = listRejectedRecords(records).filter(({ record }) => !record.deleted);
+    store.setState({ queuedCount, rejectedRecords });
     if (queuedCount > 0) scheduler.requestSyncAfterEdit();
   }
 

@@ -13,11 +13,12 @@ function requeueSyncedRecords(records: StoredRecords): StoredRecord[] {
   return requeueRecords([...records.values()].filter(({ syncStatus }) => syncStatus === 'synced'));
 }
 
-/** Resolves to the number of `values` that could not be parsed. */
+/** Resolves to the number of `values` that were skipped: unparseable, or with a read-only key. */
 async function mergePage(library: LibraryStore, values: readonly unknown[]): Promise<number> {
   const remoteRecords: LibraryRecord[] = [];
   await processInSlices(values, (slice) => {
-    remoteRecords.push(...slice.flatMap((value) => parseRemoteRecord(value) ?? []));
+    const parsedRecords = slice.flatMap((value) => parseRemoteRecord(value) ?? []);
+    remoteRecords.push(...parsedRecords.filter(library.isRecordWritable));
   });
   assertWritten(
     await library.updateStoredRecords((records) =>

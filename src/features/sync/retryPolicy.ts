@@ -9,6 +9,8 @@ const MAX_BACKOFF_MS: Partial<Record<SyncFailure, number>> = {
   unreachable: 20_000,
   serverUnavailable: 120_000,
   storeUnavailable: 120_000,
+  // A captive portal's redirect, or a proxy's 404 during a deployment, is temporary.
+  requestRefused: 120_000,
 };
 
 /** Exponential backoff with jitter over its upper half, or null when `failure` is not retried. */

@@ -41,6 +41,14 @@ it('keeps a preset that was added to a setlist deleted elsewhere', async () => {
   expect([phone, tablet].map(listSetlistNames)).toEqual([['Friday'], ['Friday']]);
 });
 
+it('names a deleted setlist with a live preset on a device that never had the setlist', async () => {
+  const phone = await startSyncedDevice(network, [createSetlistDraft('gig', 'Friday')]);
+  await startSyncedDevice(network, [createPresetDraft('encore', 'gig')]);
+  await phone.library.deleteRecord({ kind: 'setlist', id: 'gig' });
+  await phone.sync.syncNow();
+  expect(listSetlistNames(await startSyncedDevice(network, []))).toEqual(['Friday']);
+});
+
 it('restamps a record from a fast clock with the server time', async () => {
   const { sync } = await startSyncedDevice(network, undefined, {
     getNowMs: () => Date.UTC(2099, 0),
@@ -84,6 +92,14 @@ it('shows a rejected record and syncs the rest', async () => {
   });
 });
 
+it('stops showing a rejected record once it is deleted', async () => {
+  const oversized = { ...createSetlistDraft('large'), notes: 'x'.repeat(5000) };
+  const { library, sync } = await startSyncedDevice(network, [oversized]);
+  await library.deleteRecord(oversized);
+  await sync.syncNow();
+  expect(selectIsPending(sync.getState())).toBe(false);
+});
+
 it('sends a rejected record again on Sync now', async () => {
   const { library, sync } = await startManualDevice(network);
   await library.saveRecords([createSetlistDraft('gig')]);
@@ -112,6 +128,25 @@ it('pulls a record again that is corrupt on the device', async () => {
   await sync.syncNow();
   backend.entries.set('barline:setlist:gig', '{"version":1,"val');
   expect(listSetlistNames(await startSyncedDevice(network, [], { backend }))).toEqual(['gig']);
+});
+
+it('syncs the other records when one is stored in a newer format', async () => {
+  const { backend } = await startSyncedDevice(network);
+  backend.entries.set('barline:setlist:gig', '{"version":2}');
+  await startSyncedDevice(network, [createSetlistDraft('lesson')], { backend });
+  expect(await network.listServerRecords()).toMatchObject([{ id: 'gig' }, { id: 'lesson' }]);
+});
+
+it('pulls an edit of an unreadable record once the record is readable again', async () => {
+  const { backend } = await startSyncedDevice(network);
+  await startSyncedDevice(network, [createSetlistDraft('gig', 'Renamed')], {
+    getNowMs: () => Date.now() + 1000,
+  });
+  const readableText = backend.entries.get('barline:setlist:gig');
+  backend.entries.set('barline:setlist:gig', '{"version":2}');
+  await startSyncedDevice(network, [], { backend });
+  backend.entries.set('barline:setlist:gig', readableText);
+  expect(listSetlistNames(await startSyncedDevice(network, [], { backend }))).toEqual(['Renamed']);
 });
 
 it('does not advance the cursor past records that storage refused', async () => {

@@ -140,6 +140,30 @@ describe('retries', () => {
     expect(delaysSec).toEqual(expectedDelaysSec);
   });
 
+  it.each([302, 404])('retries after a %d', async (status) => {
+    const { connection } = await startFailedDevice({ status });
+    await advanceTime(2000);
+    expect(connection.methods).toEqual(['get']);
+  });
+
+  it('retries after a network error', async () => {
+    const { connection, sync } = await startIdleDevice();
+    connection.intercept = vi.fn(forwardRequest).mockRejectedValueOnce(new Error('ECONNRESET'));
+    await sync.syncNow();
+    await advanceTime(2000);
+    expect(connection.methods).toEqual(['get', 'get']);
+  });
+
+  it('retries after the store fails to return the receipt', async () => {
+    const { billing, connection, settings } = await startSyncDevice(network, {
+      syncEnabled: false,
+    });
+    vi.spyOn(billing, 'getReceipt').mockRejectedValueOnce(new Error('store is unavailable'));
+    settings.updateSettings({ syncEnabled: true });
+    await advanceTime(2000);
+    expect(connection.methods).toEqual(['post', 'get']);
+  });
+
   it('gives every request a timeout of 10 s', async () => {
     const device = await startSyncDevice(network, { isOnline: false });
     const intercept = vi.spyOn(device.connection, 'intercept');

@@ -13,7 +13,7 @@ export interface SyncState {
   /** Why the last sync failed. */
   failure: SyncFailure | null;
   queuedCount: number;
-  /** Records that the server refused. They stay on the device. */
+  /** Live records that the server refused. They stay on the device. */
   rejectedRecords: readonly StoredRecord[];
   checkpoint: Checkpoint;
 }

@@ -114,6 +114,7 @@ export function createLibraryStore(services: LibraryServices): LibraryStore {
       }),
 
     getStoredRecords: () => table.records,
+    isRecordWritable: (ref) => storage.isWritable(getRecordKey(ref)),
 
     updateStoredRecords: (planChanges) =>
       enqueueTask(() => commitChanges(planChanges(table.records))),

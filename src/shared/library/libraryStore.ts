@@ -63,6 +63,8 @@ export interface LibraryStore extends ReadonlyStore<LibraryState> {
   moveRecord: (ref: RecordRef<'setlist' | 'preset'>, toIndex: number) => Promise<WriteResult>;
   /** For sync: the records with their tombstones and dirty marks. */
   getStoredRecords: () => StoredRecords;
+  /** For sync: false when the stored version of `ref` could not be read, and must be left intact. */
+  isRecordWritable: (ref: RecordRef) => boolean;
   /**
    * For sync: writes what `planChanges` returns, without a new stamp or a limit. No other mutation
    * runs between the plan and its write. Resolves to false when storage refused.

@@ -31,6 +31,8 @@ export interface DocumentStorage {
   /** Writes run in call order. Resolves to false when the write failed. */
   writeDocuments(entries: [key: string, value: unknown][]): Promise<boolean>;
   removeDocuments(keys: string[]): Promise<boolean>;
+  /** False when the value of `key` could not be read. A write that includes such a key fails. */
+  isWritable(key: string): boolean;
 }
 
 function encodeDocument(value: unknown): string {
@@ -145,5 +147,7 @@ export function createDocumentStorage(
 
     removeDocuments: (keys) =>
       enqueueWrite(() => backend.multiRemove(keys.map((key) => KEY_PREFIX + key))),
+
+    isWritable: (key) => !isReadOnly(KEY_PREFIX + key),
   };
 }
