@@ -42,8 +42,9 @@ export async function pushChanges(
       await library.updateStoredRecords((records) =>
         batch.flatMap((sent, index) => {
           const result = results[index];
-          const isUnchanged = records.get(getRecordKey(sent))?.record === sent;
-          return result && isUnchanged ? applyPushResult(sent, result, serverTimeMs) : [];
+          const local = records.get(getRecordKey(sent));
+          const isUnchanged = local?.record === sent;
+          return result && isUnchanged ? applyPushResult(local, result, serverTimeMs) : [];
         }),
       ),
     );

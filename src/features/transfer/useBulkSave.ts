@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { useGuardedWrite } from '@/features/premium';
 import { useLibrary, type RecordDraft } from '@/shared/library/libraryStore';
 
+/** Each new value of `progress` renders the screen again, so it is rounded to this many steps. */
+const PROGRESS_STEP_COUNT = 20;
+
 interface WritePlan {
   drafts: readonly RecordDraft[];
 }
@@ -28,8 +31,9 @@ export function useBulkSave(): BulkSave {
     try {
       const isSaved = await runGuardedWrite(() => {
         plan = createPlan();
-        const { drafts } = plan;
-        return library.saveRecords(drafts, (savedCount) => setProgress(savedCount / drafts.length));
+        return library.saveRecords(plan.drafts, (fraction) =>
+          setProgress(Math.ceil(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
+        );
       });
       return isSaved ? plan : null;
     } finally {

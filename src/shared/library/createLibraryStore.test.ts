@@ -110,12 +110,11 @@ describe('saveRecords', () => {
     );
   });
 
-  it('reports progress for each slice of a large save', async () => {
+  it('reports progress for each slice that it validates and each that it writes', async () => {
     const { library } = await openGig();
-    const savedCounts = [];
-    await library.saveRecords(createPresetDrafts(620), (count) => savedCounts.push(count));
-    expect(savedCounts.length).toBeGreaterThan(2);
-    expect(savedCounts.at(-1)).toBe(620);
+    const progressValues = [];
+    await library.saveRecords(createPresetDrafts(100), (progress) => progressValues.push(progress));
+    expect(progressValues).toEqual([0.25, 0.5, 0.75, 1]);
   });
 
   it('accepts presets up to the capacity and refuses the next', async () => {

@@ -20,8 +20,6 @@ interface LibraryServices {
   getNowMs: () => number;
 }
 
-type ProgressListener = (savedCount: number) => void;
-
 /** Returns at once and loads in the background. */
 export function createLibraryStore(services: LibraryServices): LibraryStore {
   const { storage, isPremium, createId, getNowMs } = services;
@@ -46,7 +44,7 @@ export function createLibraryStore(services: LibraryServices): LibraryStore {
 
   async function commitChanges(
     changes: readonly StoredRecord[],
-    onProgress?: ProgressListener,
+    onProgress?: (writtenCount: number) => void,
   ): Promise<boolean> {
     if (changes.length === 0) return true;
     const isWritten = await table.writeRecords(changes, onProgress);
@@ -54,14 +52,11 @@ export function createLibraryStore(services: LibraryServices): LibraryStore {
     return isWritten;
   }
 
-  async function commitEdits(
-    records: readonly LibraryRecord[],
-    onProgress?: ProgressListener,
-  ): Promise<WriteResult> {
+  async function commitEdits(records: readonly LibraryRecord[]): Promise<WriteResult> {
     const changes = records.map((record) =>
       markDirty(record, table.records.get(getRecordKey(record))),
     );
-    return { status: (await commitChanges(changes, onProgress)) ? 'saved' : 'failed' };
+    return { status: (await commitChanges(changes)) ? 'saved' : 'failed' };
   }
 
   function findRecord<Kind extends RecordKind>(
@@ -89,7 +84,15 @@ export function createLibraryStore(services: LibraryServices): LibraryStore {
         const addedCounts = countAddedRecords(drafts, table.records, view);
         const violation = findLimitViolation(view.liveCounts, addedCounts, isPremium());
         if (violation) return violation;
-        return commitEdits(await buildRecords(drafts, table.records, view, getNowMs()), onProgress);
+
+        // Each draft takes two steps: validation, then the write.
+        const reportSteps = (stepCount: number): void =>
+          onProgress?.(stepCount / (2 * drafts.length));
+        const changes = await buildRecords(drafts, table.records, view, getNowMs(), reportSteps);
+        const isWritten = await commitChanges(changes, (writtenCount) =>
+          reportSteps(drafts.length + writtenCount),
+        );
+        return { status: isWritten ? 'saved' : 'failed' };
       }),
 
     deleteRecord: (ref) =>

@@ -14,16 +14,21 @@ describe('a draft from a backup', () => {
   it.each([
     ['keeps its stamp on a device that has never synced', [], FEBRUARY, FEBRUARY],
     ['keeps its stamp over an older version', [{ updatedAt: JANUARY }], FEBRUARY, FEBRUARY],
-    ['beats a later tombstone', [{ updatedAt: FEBRUARY, deleted: true }], JANUARY, NOW],
-    ['beats a tombstone that a synced device has pruned', [{ id: 'other' }], JANUARY, NOW],
+    [
+      'beats a later tombstone by 1 s',
+      [{ updatedAt: FEBRUARY, deleted: true }],
+      JANUARY,
+      '2027-02-01T00:00:01.000Z',
+    ],
+    ['keeps its stamp on a synced device that lacks it', [{ id: 'other' }], JANUARY, JANUARY],
     ['does not keep a stamp from the future', [], APRIL, NOW],
   ])('%s', async (_name, syncedFields, backupUpdatedAt, expectedStamp) => {
     const syncedRecords = syncedFields.map((fields) => ({ ...GIG, ...fields }));
     const records = new Map(
       syncedRecords.map((record) => [getRecordKey(record), { record, syncStatus: 'synced' }]),
     );
-    expect(
-      await buildRecords([{ ...GIG, backupUpdatedAt }], records, EMPTY_VIEW, Date.parse(NOW)),
-    ).toStrictEqual([{ ...GIG, updatedAt: expectedStamp }]);
+    const drafts = [{ ...GIG, backupUpdatedAt }];
+    const [{ record }] = await buildRecords(drafts, records, EMPTY_VIEW, Date.parse(NOW));
+    expect(record).toStrictEqual({ ...GIG, updatedAt: expectedStamp });
   });
 });

@@ -3,8 +3,8 @@ import type { LibraryView } from './libraryView';
 import type { RecordCounts } from './limits';
 import { getNextOrder } from './ordering';
 import { processInSlices } from './slices';
-import { createEditStamp } from './stamps';
-import { type StoredRecords } from './storedRecord';
+import { createEditStamp, createRestoreStamp } from './stamps';
+import { markDirty, type StoredRecord, type StoredRecords } from './storedRecord';
 import { isPlainObject } from '../records/isPlainObject';
 import { parseRecord } from '../records/parseRecord';
 import { getRecordKey } from '../records/recordKey';
@@ -56,18 +56,9 @@ export async function buildRecords(
   records: StoredRecords,
   view: LibraryView,
   nowMs: number,
-): Promise<LibraryRecord[]> {
+  onProgress?: (builtCount: number) => void,
+): Promise<StoredRecord[]> {
   const lastOrderByListId = new Map<string | null, number>();
-  const hasSynced = [...records.values()].some(({ syncStatus }) => syncStatus === 'synced');
-
-  function assignStamp(previous: LibraryRecord | undefined, backupUpdatedAt?: string): string {
-    if (backupUpdatedAt && Date.parse(backupUpdatedAt) <= nowMs) {
-      // A record that a synced device lacks was deleted, and must beat the server's tombstone.
-      const isLatestKnownVersion = previous ? previous.updatedAt < backupUpdatedAt : !hasSynced;
-      if (isLatestKnownVersion) return backupUpdatedAt;
-    }
-    return createEditStamp(previous, nowMs);
-  }
 
   function assignOrder(draft: OrderedDraft, previous: LibraryRecord | undefined): number {
     const listId = getListId(draft);
@@ -79,21 +70,26 @@ export async function buildRecords(
     return order;
   }
 
-  function buildRecord({ backupUpdatedAt, ...draft }: RecordDraft): LibraryRecord {
-    const previous = records.get(getRecordKey(draft))?.record;
+  function buildRecord({ backupUpdatedAt, ...draft }: RecordDraft): StoredRecord {
+    const stored = records.get(getRecordKey(draft));
+    const previous = stored?.record;
     const changes = {
       ...draft,
       ...(draft.kind !== 'kit' && { order: assignOrder(draft, previous) }),
       name: draft.name.trim(),
-      updatedAt: assignStamp(previous, backupUpdatedAt),
+      updatedAt: backupUpdatedAt
+        ? createRestoreStamp(previous, backupUpdatedAt, nowMs)
+        : createEditStamp(previous, nowMs),
       deleted: false,
     };
-    return parseRecord(mergeFields(previous, changes));
+    const dirtyRecord = markDirty(parseRecord(mergeFields(previous, changes)), stored);
+    return backupUpdatedAt ? { ...dirtyRecord, restoredAtMs: nowMs } : dirtyRecord;
   }
 
-  const builtRecords: LibraryRecord[] = [];
+  const builtRecords: StoredRecord[] = [];
   await processInSlices(drafts, (slice) => {
     builtRecords.push(...slice.map(buildRecord));
+    onProgress?.(builtRecords.length);
   });
   return builtRecords;
 }

@@ -52,11 +52,11 @@ export interface LibraryStore extends ReadonlyStore<LibraryState> {
   ) => Extract<LibraryRecord, { kind: Kind }> | undefined;
   /**
    * Creates, edits or revives records by id, with a fresh stamp. This is the only way for a user
-   * to add a record, and so the one place that enforces the limits.
+   * to add a record, and so the one place that enforces the limits. `progress` runs from 0 to 1.
    */
   saveRecords: (
     drafts: readonly RecordDraft[],
-    onProgress?: (savedCount: number) => void,
+    onProgress?: (progress: number) => void,
   ) => Promise<WriteResult>;
   /** Writes a tombstone. Deleting a setlist also deletes its presets. */
   deleteRecord: (ref: RecordRef) => Promise<WriteResult>;

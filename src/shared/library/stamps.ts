@@ -13,3 +13,12 @@ export function createEditStamp(previous: LibraryRecord | undefined, nowMs: numb
 export function createMoveStamp(previous: LibraryRecord): string {
   return new Date(Date.parse(previous.updatedAt) + MOVE_STEP_MS).toISOString();
 }
+
+/** A restore beats the version that it replaced, and loses to any later edit. */
+export function createRestoreStamp(
+  previous: LibraryRecord | undefined,
+  backupUpdatedAt: string,
+  restoredAtMs: number,
+): string {
+  return createEditStamp(previous, Math.min(Date.parse(backupUpdatedAt), restoredAtMs));
+}

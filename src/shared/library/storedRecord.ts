@@ -11,13 +11,16 @@ export interface StoredRecord {
   syncStatus: (typeof SYNC_STATUSES)[number];
   /** Why the server refused this version. */
   rejection?: RejectionReason;
+  /** When the record was restored from a backup. Until it has synced, it beats earlier deletes. */
+  restoredAtMs?: number;
 }
 
 /** Every record on the device, tombstones included, by `getRecordKey`. */
 export type StoredRecords = ReadonlyMap<string, StoredRecord>;
 
 export function markDirty(record: LibraryRecord, previous: StoredRecord | undefined): StoredRecord {
-  return { record, syncStatus: !previous || previous.syncStatus === 'new' ? 'new' : 'changed' };
+  const syncStatus = !previous || previous.syncStatus === 'new' ? 'new' : 'changed';
+  return { record, syncStatus, restoredAtMs: previous?.restoredAtMs };
 }
 
 export function parseStoredRecord(value: unknown): StoredRecord {
