@@ -37,8 +37,12 @@ function listPlugins(environment: Environment, assetDirectory: string): ExpoConf
       'react-native-audio-api',
       {
         iosBackgroundMode: true,
+        // Never shown. App Store Connect requires it, as the library links `requestRecordPermission`.
+        iosMicrophonePermission: 'Barline does not use the microphone.',
         androidForegroundService: true,
         androidFSTypes: ['mediaPlayback'],
+        // Android calls `onTaskRemoved`, which stops the click (see patches/), only when false.
+        androidFSStopWithTask: false,
         // The app decodes no audio file, and with decoders the build downloads unchecked binaries.
         disableFFmpeg: true,
         disableStaticExternalLibs: true,

@@ -69,13 +69,17 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
 
   assert.deepEqual(
     {
-      playbackServiceType: service?.$['android:foregroundServiceType'],
+      playbackService: { ...service?.$ },
       permissions: mergePermissions([appManifest, ...libraryManifests]),
       allowBackup: application.$['android:allowBackup'],
       backupRules: application.$['android:dataExtractionRules'],
     },
     {
-      playbackServiceType: 'mediaPlayback',
+      playbackService: {
+        'android:name': PLAYBACK_SERVICE_NAME,
+        'android:foregroundServiceType': 'mediaPlayback',
+        'android:stopWithTask': 'false',
+      },
       permissions: EXPECTED_PERMISSIONS,
       allowBackup: 'true',
       backupRules: undefined,

@@ -14,7 +14,9 @@ export function checkIosProject(projectDirectory: string): void {
   assert.deepEqual(
     {
       backgroundModes: info.UIBackgroundModes,
-      permissionPrompts: Object.keys(info).filter((key) => key.endsWith('UsageDescription')),
+      purposeStrings: Object.keys(info)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
       entitlements: Object.keys(readPlist('Barline.entitlements')),
       excludesStorageFromBackup: info.RCTAsyncStorageExcludeFromBackup,
       delaysAdMeasurement: info.GADDelayAppMeasurementInit,
@@ -23,8 +25,12 @@ export function checkIosProject(projectDirectory: string): void {
     },
     {
       backgroundModes: ['audio'],
-      // expo-dev-client adds this one, and a build phase that strips it from release builds.
-      permissionPrompts: ['NSLocalNetworkUsageDescription'],
+      purposeStrings: [
+        // expo-dev-client adds this one, and a build phase that strips it from release builds.
+        'NSLocalNetworkUsageDescription',
+        // Required for the upload, although the app never requests the microphone.
+        'NSMicrophoneUsageDescription',
+      ],
       entitlements: [],
       excludesStorageFromBackup: false,
       delaysAdMeasurement: true,

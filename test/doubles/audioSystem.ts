@@ -16,6 +16,7 @@ const createInitialState = () => ({
   /** iOS: the argument of the last `setAudioSessionOptions`. */
   sessionOptions: null,
   isSessionActive: false,
+  isInCall: false,
   isObservingInterruptions: false,
   /** Android: the type of the audio focus that the app holds. */
   focusType: null,
@@ -70,10 +71,12 @@ export const AudioManager = {
     if (isIos) state.sessionOptions = options;
   },
   async setAudioSessionActivity(isActive) {
+    if (isActive && state.isInCall) throw new Error('Failed to activate audio session');
     if (isIos) state.isSessionActive = isActive;
   },
   observeAudioInterruptions(focusType) {
     if (isIos) state.isObservingInterruptions = Boolean(focusType);
+    else if (state.isInCall) state.focusType = null;
     else state.focusType = focusType === true ? 'gain' : focusType || null;
   },
 };
@@ -102,10 +105,12 @@ export const audioSystem = {
     subscriptions.clear();
   },
   beginCall() {
+    state.isInCall = true;
     state.isSessionActive = false;
     emitInterruption({ type: 'began', shouldResume: false });
   },
   endCall() {
+    state.isInCall = false;
     emitInterruption({ type: 'ended', shouldResume: true });
   },
   playNotificationSound() {
@@ -124,7 +129,7 @@ export const audioSystem = {
     }
     emitEvent(`playbackNotification${control[0].toUpperCase()}${control.slice(1)}`);
   },
-  /** Only Android has this gesture. */
+  /** Android only: the user swipes the notification away, or the app out of the recent apps. */
   dismissNotification() {
     emitEvent('playbackNotificationDismissed');
   },
