@@ -5,6 +5,7 @@ import type { PlaybackStore } from '@/features/playback';
 import { findSongPosition } from '@/features/setlists';
 import type { DeviceStatusStore } from '@/shared/device/deviceStatus';
 import type { LibraryStore } from '@/shared/library/libraryStore';
+import { createTaskQueue } from '@/shared/storage/taskQueue';
 
 import { createMediaControls } from './createMediaControls';
 import { describeNowPlaying } from './describeNowPlaying';
@@ -24,9 +25,9 @@ interface LockScreenServices {
 /** Shows playback in the system's media controls, from the first Start until they are dismissed. */
 export function connectLockScreen(services: LockScreenServices): void {
   const { playback, library, deviceStatus, i18n, reportError } = services;
+  const enqueueTask = createTaskQueue();
   let isVisible = false;
-  let displayed: NowPlaying | null = null;
-  let lastRefresh = Promise.resolve();
+  let displayedNowPlaying: NowPlaying | null = null;
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
 
   const controls = createMediaControls({
@@ -54,15 +55,15 @@ export function connectLockScreen(services: LockScreenServices): void {
     const nowPlaying = isVisible
       ? describeNowPlaying(playback.getState(), getSongPosition(), i18n.t)
       : null;
-    if (shallow(nowPlaying, displayed)) return;
+    if (shallow(nowPlaying, displayedNowPlaying)) return;
     await (nowPlaying === null ? controls.hideControls() : controls.showControls(nowPlaying));
-    displayed = nowPlaying;
+    displayedNowPlaying = nowPlaying;
   }
 
   function enqueueRefresh(): void {
     clearTimeout(throttleTimer);
     throttleTimer = undefined;
-    lastRefresh = lastRefresh.then(refreshControls).catch(reportError);
+    enqueueTask(refreshControls).catch(reportError);
   }
 
   function throttleRefresh(): void {

@@ -6,18 +6,20 @@ import { formatTimeSignature } from '@/shared/music/meter';
 
 import type { NowPlaying } from './mediaControls';
 
+function describeTempo(click: PlaybackState['click'], t: TFunction): string {
+  const { bpm, tempoUnit } = click;
+  const tempo = t('background.tempo', { bpm, signature: formatTimeSignature(click) });
+  return tempoUnit === 'quarter' ? tempo : `${t(`music.tempoUnits.${tempoUnit}`)} = ${tempo}`;
+}
+
 export function describeNowPlaying(
   { status, click, activePreset, audition }: PlaybackState,
   songPosition: ReturnType<typeof findSongPosition>,
   t: TFunction,
 ): NowPlaying {
-  const soundingClick = audition?.click ?? click;
   return {
-    title: activePreset?.name ?? t('background.defaultTitle'),
-    subtitle: t('background.tempo', {
-      bpm: soundingClick.bpm,
-      signature: formatTimeSignature(soundingClick),
-    }),
+    title: (songPosition?.preset ?? activePreset)?.name ?? t('background.defaultTitle'),
+    subtitle: describeTempo(audition?.click ?? click, t),
     setlistName: songPosition?.setlist.name ?? '',
     isPlaying: status !== 'stopped',
     hasPrevious: songPosition?.previous !== undefined,
