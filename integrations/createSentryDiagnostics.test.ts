@@ -36,6 +36,15 @@ test('counts usage under the install id alone', async () => {
   ]);
 });
 
+test('sets the install id again once the native SDK has started', async () => {
+  await startDiagnostics();
+  Sentry.setUser.mockClear();
+
+  Sentry.init.mock.lastCall[0].onReady({ didCallNativeInit: true });
+
+  expect(Sentry.setUser).toHaveBeenCalledWith({ id: 'install-1' });
+});
+
 test('never starts Sentry without a DSN', async () => {
   await startDiagnostics('');
 

@@ -1,6 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
 import type { Diagnostics } from '@/shared/services/diagnostics';
+import { createTaskQueue } from '@/shared/storage/taskQueue';
 
 /** The JavaScript engine words these errors itself, from identifiers in the code. */
 const ENGINE_ERROR_TYPES = ['TypeError', 'ReferenceError', 'RangeError'];
@@ -23,18 +24,19 @@ function removeUserData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 
 /** Without a `dsn`, Sentry is never started. */
 export function createSentryDiagnostics(dsn: string | undefined): Diagnostics {
+  const enqueueTask = createTaskQueue();
   let isEnabled = false;
-  let lastOperation: Promise<unknown> = Promise.resolve();
 
   // `close` is asynchronous, and would shut down a client that was started before it settled.
   function enqueueOperation(operation: () => unknown): void {
-    lastOperation = lastOperation.then(operation).catch(() => undefined);
+    enqueueTask(async () => operation()).catch(() => undefined);
   }
 
   return {
     enableReporting(installId) {
       if (!dsn) return;
       isEnabled = true;
+      const setInstallId = (): void => Sentry.setUser({ id: installId });
       enqueueOperation(() => {
         Sentry.init({
           dsn,
@@ -42,8 +44,10 @@ export function createSentryDiagnostics(dsn: string | undefined): Diagnostics {
           // Breadcrumbs, the native ones too, would hold console output, URLs and tapped labels.
           maxBreadcrumbs: 0,
           beforeSend: (event) => (isEnabled ? removeUserData(event) : null),
+          // After `close`, `setUser` does not reach the native SDK until that has started again.
+          onReady: setInstallId,
         });
-        Sentry.setUser({ id: installId });
+        setInstallId();
       });
     },
 

@@ -63,6 +63,13 @@ describe('a pending payment', () => {
     expect(appStore.state.isAcknowledged).toBe(false);
   });
 
+  test('is still pending when the user buys again', async () => {
+    const billing = launchApp();
+    await billing.purchase();
+
+    expect(await billing.purchase()).toEqual({ status: 'pending' });
+  });
+
   test('unlocks when it is approved while the app runs', async () => {
     const billing = launchApp();
     const listener = jest.fn();

@@ -11,7 +11,7 @@ import { getNetworkStateAsync } from 'expo-network';
 
 import type { Billing, Entitlement, PurchaseOutcome } from '@/shared/services/billing';
 
-import { isOwnedPurchase, runPurchaseFlow } from './purchaseFlow';
+import { isOwnedPurchase, isPendingPurchase, runPurchaseFlow } from './purchaseFlow';
 
 /** Google refunds a purchase that is not acknowledged within three days. Repeating it is harmless. */
 function acknowledgePurchase(purchase: Purchase): void {
@@ -83,6 +83,12 @@ export function createStoreBilling(productId: string): Billing {
       return { status: 'purchased', entitlement: createEntitlement(result.purchase) };
     }
     if (result.status !== 'alreadyOwned') return { status: result.status };
+
+    // Google Play also reports already-owned while an earlier payment is pending.
+    const purchases = await getAvailablePurchases();
+    if (purchases.some((purchase) => isPendingPurchase(purchase, productId))) {
+      return { status: 'pending' };
+    }
 
     const entitlement = await restoreEntitlement();
     if (!entitlement.premium) throw new Error('The store reported already-owned, but no purchase');

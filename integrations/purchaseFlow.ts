@@ -26,14 +26,17 @@ export function isOwnedPurchase(purchase: Purchase, productId: string): boolean 
   return purchase.productId === productId && purchase.purchaseState === 'purchased' && !isRevoked;
 }
 
+export function isPendingPurchase(purchase: Purchase, productId: string): boolean {
+  return purchase.productId === productId && purchase.purchaseState === 'pending';
+}
+
 /** Shows the store's purchase sheet, and settles with the first event that gives its outcome. */
 export function runPurchaseFlow(productId: string): Promise<PurchaseFlowResult> {
   const subscriptions: { remove: () => void }[] = [];
 
   return new Promise<PurchaseFlowResult>((resolve, reject) => {
     function handlePurchase(purchase: Purchase): void {
-      const isPending = purchase.productId === productId && purchase.purchaseState === 'pending';
-      if (isPending) resolve({ status: 'pending' });
+      if (isPendingPurchase(purchase, productId)) resolve({ status: 'pending' });
       else if (isOwnedPurchase(purchase, productId)) resolve({ status: 'purchased', purchase });
     }
 

@@ -46,7 +46,7 @@ const serializePurchase = () =>
 
 const emitLater = (eventName, payload) => setImmediate(() => emitter.emit(eventName, payload));
 
-/** Both platforms emit the error. iOS also rejects, whereas Android resolves with no purchases. */
+/** Both platforms emit the error and reject, but Android may first resolve with no purchases. */
 function failRequest(code) {
   emitLater('purchase-error', { code, message: code });
   if (isIos) throw createNativeError(code);
