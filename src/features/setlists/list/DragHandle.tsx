@@ -6,7 +6,12 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '@/components/Icon';
 import { MIN_TARGET_SIZE, SPACING } from '@/shared/theme/tokens';
 
-/** Starts a drag on touch-down. Screen readers and keyboards use the row's menu instead. */
+/**
+ * Starts a drag on touch-down. Screen readers and keyboards use the row's menu instead.
+ *
+ * A busy JavaScript thread can start the drag after touch-up. The list then ends it on its next
+ * render, which its `shouldUpdateActiveItem` prop causes, so that prop must stay set.
+ */
 export function DragHandle(): ReactNode {
   const startDrag = useReorderableDrag();
   return (
