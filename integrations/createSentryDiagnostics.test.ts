@@ -57,6 +57,7 @@ test('removes names and tokens from an event, and keeps its stack', async () => 
 
   const sentEvent = runBeforeSend({
     exception: { values: [{ type: 'Error', value: 'Cannot write Friday set.csv', stacktrace }] },
+    breadcrumbs: [{ category: 'touch', message: 'Friday set' }],
     message: 'Friday set',
     extra: { purchaseToken: 'receipt' },
     request: { headers: { Authorization: 'Bearer token' } },

@@ -16,6 +16,8 @@ function removeUserData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   return {
     ...event,
     exception: { values: exceptions },
+    // `maxBreadcrumbs: 0` does not trim the native breadcrumbs that Sentry merges into an event.
+    breadcrumbs: undefined,
     message: undefined,
     extra: undefined,
     request: undefined,
