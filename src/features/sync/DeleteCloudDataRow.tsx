@@ -1,30 +1,47 @@
+import { setStringAsync } from 'expo-clipboard';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { Dialog } from '@/components/overlays/Dialog';
-import { useNotices } from '@/shared/notices/noticeStore';
+import { Text } from '@/components/Text';
+import { useNotices, type Notice } from '@/shared/notices/noticeStore';
 
+import type { SyncFailure } from './syncError';
 import { useSync } from './syncStore';
 
-export function DeleteCloudDataRow(): ReactNode {
+function createResultNotice(failure: SyncFailure | null): Notice {
+  if (failure === null) return { messageKey: 'sync.deleteCloud.done' };
+  const messageKey =
+    failure === 'accountChanged' ? 'sync.deleteCloud.accountChanged' : 'sync.deleteCloud.failed';
+  return { messageKey, isError: true };
+}
+
+export function DeleteCloudDataRow({ accountId }: { accountId: string }): ReactNode {
   const { t } = useTranslation();
   const { deleteCloudData } = useSync();
   const { showNotice } = useNotices();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [openDialog, setOpenDialog] = useState<'confirm' | 'askSupport' | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     setIsDeleting(true);
-    const isDeleted = await deleteCloudData();
+    const failure = await deleteCloudData();
     setIsDeleting(false);
-    setIsConfirming(false);
-    showNotice(
-      isDeleted
-        ? { messageKey: 'sync.deleteCloud.done' }
-        : { messageKey: 'sync.deleteCloud.failed', isError: true },
-    );
+    // After a refund the store returns no receipt, so only the operator can delete the account.
+    if (failure === 'receiptRefused') {
+      setOpenDialog('askSupport');
+      return;
+    }
+    setOpenDialog(null);
+    showNotice(createResultNotice(failure));
+  }
+
+  async function copyAccountId(): Promise<void> {
+    if (!(await setStringAsync(accountId))) return;
+    setOpenDialog(null);
+    showNotice({ messageKey: 'sync.deleteCloud.idCopied' });
   }
 
   return (
@@ -33,9 +50,9 @@ export function DeleteCloudDataRow(): ReactNode {
         icon={Trash}
         title={t('sync.deleteCloud.action')}
         titleColor="danger"
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setOpenDialog('confirm')}
       />
-      {isConfirming && (
+      {openDialog === 'confirm' && (
         <Dialog
           title={t('sync.deleteCloud.title')}
           message={t('sync.deleteCloud.message')}
@@ -43,8 +60,20 @@ export function DeleteCloudDataRow(): ReactNode {
           destructive
           busy={isDeleting}
           onConfirm={() => void confirmDeletion()}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={() => setOpenDialog(null)}
         />
+      )}
+      {openDialog === 'askSupport' && (
+        <Dialog
+          title={t('sync.deleteCloud.action')}
+          message={t('sync.deleteCloud.askSupport')}
+          confirmLabel={t('sync.deleteCloud.copyId')}
+          cancelLabel={t('common.close')}
+          onConfirm={() => void copyAccountId()}
+          onCancel={() => setOpenDialog(null)}
+        >
+          <Text variant="bodyStrong">{accountId}</Text>
+        </Dialog>
       )}
     </>
   );

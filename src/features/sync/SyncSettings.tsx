@@ -26,7 +26,6 @@ export function SyncSettings(): ReactNode {
     (state) => state,
   );
   const hasAccountChanged = failure === 'accountChanged';
-  const hasCloudData = isAvailable && checkpoint.accountId !== null && !hasAccountChanged;
 
   async function setSyncEnabled(syncEnabled: boolean): Promise<void> {
     if (await requestUnlock('sync')) updateSettings({ syncEnabled });
@@ -56,7 +55,9 @@ export function SyncSettings(): ReactNode {
             onPress={() => void syncNow()}
           />
         )}
-        {isPremium && hasCloudData && <DeleteCloudDataRow />}
+        {isAvailable && checkpoint.accountId !== null && !hasAccountChanged && (
+          <DeleteCloudDataRow accountId={checkpoint.accountId} />
+        )}
       </Card>
     </Section>
   );

@@ -32,10 +32,27 @@ it('merges in both directions once the user agrees', async () => {
 
 it('deletes cloud data, turns sync off and keeps the records on the device', async () => {
   const device = await startSyncedDevice(network);
-  expect(await device.sync.deleteCloudData()).toBe(true);
+  expect(await device.sync.deleteCloudData()).toBeNull();
   expect(await network.listServerRecords()).toEqual([]);
   expect(device.settings.getState().syncEnabled).toBe(false);
   expect(listSetlistNames(device)).toEqual(['gig']);
+});
+
+it('refuses to delete the cloud data of an account that it has not synced with', async () => {
+  await startSyncedDevice(network, [createSetlistDraft('lesson')], { receipt: 'ben' });
+  const { backend } = await startSyncedDevice(network);
+  const { sync } = await startManualDevice(network, { backend, receipt: 'ben' });
+  expect(await sync.deleteCloudData()).toBe('accountChanged');
+  expect(await network.listServerRecords('ben')).toHaveLength(1);
+});
+
+it('deletes cloud data once the user has switched back to the synced account', async () => {
+  const { backend } = await startSyncedDevice(network);
+  const { sync, billing } = await startManualDevice(network, { backend });
+  vi.spyOn(billing, 'getReceipt').mockResolvedValueOnce({ platform: 'ios', receipt: 'ben' });
+  await sync.deleteCloudData();
+  await sync.deleteCloudData();
+  expect(await network.listServerRecords()).toEqual([]);
 });
 
 it('uploads everything when sync is turned on after deleting cloud data', async () => {
@@ -59,7 +76,7 @@ it('asks before uploading to an account that another device deleted', async () =
 it('leaves sync on when deleting cloud data fails', async () => {
   const { sync, settings, connection } = await startSyncedDevice(network);
   connection.intercept = async () => ({ status: 503 });
-  expect(await sync.deleteCloudData()).toBe(false);
+  expect(await sync.deleteCloudData()).toBe('serverUnavailable');
   expect(settings.getState().syncEnabled).toBe(true);
 });
 

@@ -12,7 +12,8 @@ import { createTaskQueue } from '@/shared/storage/taskQueue';
 import { createCheckpointStore, EMPTY_CHECKPOINT } from './checkpointStore';
 import { isQueued, requeueRecords } from './mergeRules';
 import { createSessionCache } from './sessionCache';
-import { catchSyncError, type SyncError } from './syncError';
+import type { SyncSession } from './syncApi';
+import { catchSyncError, SyncError } from './syncError';
 import { syncRecords } from './syncRecords';
 import { createSyncScheduler } from './syncScheduler';
 import type { SyncState, SyncStore } from './syncStore';
@@ -75,6 +76,13 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
     await catchSyncError(checkpoint.updateCheckpoint(EMPTY_CHECKPOINT));
   }
 
+  async function deleteSyncedAccount(session: SyncSession): Promise<void> {
+    if (session.accountId !== checkpoint.getState().accountId) {
+      throw new SyncError('accountChanged');
+    }
+    await session.deleteAccount();
+  }
+
   function updateIsActive(): void {
     const isActive =
       syncUrl !== null && premium.getState().isPremium && settings.getState().syncEnabled;
@@ -117,11 +125,13 @@ export async function createSyncStore(dependencies: SyncDependencies): Promise<S
 
     deleteCloudData: () =>
       enqueueTask(async () => {
-        const error = await catchSyncError(runWithSession((session) => session.deleteAccount()));
-        if (error) return false;
+        const error = await catchSyncError(runWithSession(deleteSyncedAccount));
+        // The user may switch store accounts before trying again.
+        closeSession();
+        if (error) return error.failure;
         settings.updateSettings({ syncEnabled: false });
         await resetCheckpoint();
-        return true;
+        return null;
       }),
   };
 }

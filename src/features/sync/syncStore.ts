@@ -23,8 +23,8 @@ export interface SyncStore extends ReadonlyStore<SyncState> {
   syncNow: () => Promise<void>;
   /** Answers `accountChanged` by merging this device's records with the new account's. */
   mergeWithNewAccount: () => Promise<void>;
-  /** Also turns sync off. Keeps the device's records. Resolves to false when it failed. */
-  deleteCloudData: () => Promise<boolean>;
+  /** Also turns sync off. Keeps the device's records. Resolves to null after a success. */
+  deleteCloudData: () => Promise<SyncFailure | null>;
 }
 
 export function selectHasProblem({ failure, rejectedRecords }: SyncState): boolean {
