@@ -143,3 +143,28 @@ test('a backup restores the library on a fresh install', async ({ page }) => {
   await openApp(page, { path: '/setlists/sample-friday', tier: 'premium' });
   await expect(page.getByText('Harbour Lights')).toBeVisible();
 });
+
+test('a record with a later stamp is replaced from the backup on request', async ({ page }) => {
+  const updatedAt = '2020-01-01T00:00:00.000Z';
+  const setlist = {
+    kind: 'setlist',
+    id: 'sample-friday',
+    name: 'Old name',
+    order: 1,
+    updatedAt,
+    deleted: false,
+  };
+  const backup = { format: 'barline-backup', version: 1, records: [setlist] };
+  await openApp(page, { path: '/settings', tier: 'premium', sample: true });
+  await chooseFile(page, 'Restore from a backup', {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify(backup)),
+  });
+
+  await getButton(page, 'Replace from the backup').click();
+
+  await expect(page.getByRole('dialog')).toContainText('1 setlist restored.');
+  await page.goto('/setlists');
+  await expect(getButton(page, 'Old name')).toBeVisible();
+});

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
-import { useLibrary, useLibraryState } from '@/shared/library/libraryStore';
+import { useLibrary, useLibraryState, type RecordDraft } from '@/shared/library/libraryStore';
 import { useNotices } from '@/shared/notices/noticeStore';
 
 import { formatBackup, parseBackup } from './backupFile';
@@ -30,6 +30,7 @@ export function BackupSettings(): ReactNode {
   );
   const [isRestoring, setIsRestoring] = useState(false);
   const [summary, setSummary] = useState<RestoreSummary | null>(null);
+  const isBusy = isRestoring || progress !== null;
 
   async function shareBackup(): Promise<void> {
     try {
@@ -61,6 +62,11 @@ export function BackupSettings(): ReactNode {
     }
   }
 
+  async function replaceFromBackup(drafts: RecordDraft[]): Promise<void> {
+    setSummary(null);
+    setSummary(await savePlan(() => ({ drafts, supersededDrafts: [], invalidCount: 0 })));
+  }
+
   return (
     <Section title={t('transfer.backup.title')} hint={t('transfer.backup.hint')}>
       <Card>
@@ -70,21 +76,25 @@ export function BackupSettings(): ReactNode {
           subtitle={t(
             isLibraryEmpty ? 'transfer.backup.nothingToBackUp' : 'transfer.backup.createHint',
           )}
-          disabled={isLibraryEmpty || isRestoring}
+          disabled={isLibraryEmpty || isBusy}
           onPress={shareBackup}
         />
         <ListRow
           icon={ArchiveRestore}
           title={t('transfer.backup.restore')}
-          trailing={isRestoring && <Spinner />}
-          disabled={isRestoring}
+          trailing={isBusy && <Spinner />}
+          disabled={isBusy}
           onPress={restoreBackup}
         />
       </Card>
-      {isRestoring && (
-        <ProgressBar label={t('transfer.backup.restoring')} progress={progress ?? 0} />
+      {isBusy && <ProgressBar label={t('transfer.backup.restoring')} progress={progress ?? 0} />}
+      {summary && (
+        <RestoreSummarySheet
+          summary={summary}
+          onReplace={() => void replaceFromBackup(summary.supersededDrafts)}
+          onClose={() => setSummary(null)}
+        />
       )}
-      {summary && <RestoreSummarySheet summary={summary} onClose={() => setSummary(null)} />}
     </Section>
   );
 }

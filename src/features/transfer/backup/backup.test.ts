@@ -95,7 +95,10 @@ describe('restoring', () => {
     const backup = createBackup(library);
     await library.saveRecords([{ ...SONG, bpm: 104 }]);
 
-    expect(await restoreBackup(library, backup)).toMatchObject({ drafts: [], newerCount: 1 });
+    expect(await restoreBackup(library, backup)).toMatchObject({
+      drafts: [],
+      supersededDrafts: [SONG],
+    });
     expect(library.findRecord(SONG).bpm).toBe(104);
   });
 
@@ -109,6 +112,20 @@ describe('restoring', () => {
     await restoreBackup(target, createBackup(source));
 
     expect(target.findRecord(SONG).bpm).toBe(104);
+  });
+
+  it('offers the version of a newer backup after an older one has revived the record', async () => {
+    const library = await createLibrary([SETLIST, SONG]);
+    const olderBackup = createBackup(library);
+    await library.saveRecords([{ ...SONG, bpm: 104 }]);
+    const newerBackup = createBackup(library);
+    await library.deleteRecord(SETLIST);
+    await restoreBackup(library, olderBackup);
+
+    const { supersededDrafts } = await restoreBackup(library, newerBackup);
+    await library.saveRecords(supersededDrafts);
+
+    expect(library.findRecord(SONG).bpm).toBe(104);
   });
 
   it('keeps fields of a newer app', async () => {
@@ -130,6 +147,16 @@ describe('restoring', () => {
 });
 
 describe('a backup file', () => {
+  it('includes a deleted setlist that is visible because it has songs', async () => {
+    const library = await createLibrary([SETLIST]);
+    await library.deleteRecord(SETLIST);
+    await library.saveRecords([SONG]);
+
+    const { records } = await parseBackup(Buffer.from(createBackup(library)));
+
+    expect(records).toMatchObject([SETLIST, SONG]);
+  });
+
   it('yields its valid records and counts the others', async () => {
     const text = createBackup(await createLibrary([SETLIST, SONG])).replace(
       '"bpm":96',
