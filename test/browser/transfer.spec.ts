@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
+import Papa from 'papaparse';
 
 import { expect, getButton, openApp, test } from './support/app';
 import { installAudioProbe, waitForOnsets } from './support/audioProbe';
@@ -29,6 +32,18 @@ async function downloadFile(page: Page, buttonName: string) {
   const filePath = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(filePath);
   return filePath;
+}
+
+/** Fails the next write of a storage key that ends in `keySuffix`. */
+function failOneWrite(page: Page, keySuffix: string) {
+  return page.evaluate((suffix) => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = (key, value) => {
+      if (!key.endsWith(suffix)) return setItem.call(localStorage, key, value);
+      Storage.prototype.setItem = setItem;
+      throw new Error('storage quota exceeded');
+    };
+  }, keySuffix);
 }
 
 test('a pasted 25-song list is playing five taps from the home screen', async ({ page }) => {
@@ -96,6 +111,50 @@ test('an import past the free limit completes after the purchase', async ({ page
 
   await expect(page.getByRole('heading', { name: 'Imported setlist' })).toBeVisible();
   await expect(page.getByText('Tune No. 4')).toBeVisible();
+});
+
+test('a song without a kit takes the working kit', async ({ page }) => {
+  await openApp(page, { path: '/kits', tier: 'premium' });
+  await page.getByRole('radio', { name: /^Drum/ }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Setlists').click();
+  await getButton(page, 'Import').click();
+  await pasteList(page, 'Title,BPM,Kit\nNight Bus,96,\nSlow Waltz,84,classic');
+  await getButton(page, 'Import 2 songs').click();
+
+  await getButton(page, 'Share setlist').click();
+  const csvText = await readFile(await downloadFile(page, 'As a CSV file'), 'utf8');
+  const { data: songs } = Papa.parse(csvText, { header: true, skipEmptyLines: true });
+  expect(songs).toMatchObject([{ Kit: 'drum' }, { Kit: 'classic' }]);
+});
+
+test('loading a song dismisses the offer to play the import', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await pasteList(page, 'Slow Waltz - 84\nNight Bus - 96');
+  await getButton(page, 'Import 2 songs').click();
+  const notice = page.getByText('2 songs imported');
+  await expect(notice).toBeVisible();
+
+  await page.getByRole('button', { name: /Night Bus.*96/ }).click();
+
+  // Shorter than the notice's own timeout.
+  await expect(notice).toBeHidden({ timeout: 2000 });
+});
+
+test('a retry of a partly saved import adds each song once, up to the capacity', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/import', tier: 'premium' });
+  await pasteList(page, 'Night Bus - 96\n'.repeat(5000));
+  await failOneWrite(page, '-120');
+  await getButton(page, 'Import 5,000 songs').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await getButton(page, 'Import 5,000 songs').click();
+
+  await expect(page.getByText('5,000 songs imported')).toBeVisible({ timeout: 60_000 });
+  const storageKeys = await page.evaluate(() => Object.keys(localStorage));
+  expect(storageKeys.filter((key) => key.startsWith('barline:preset:'))).toHaveLength(5000);
 });
 
 test('a file that is not UTF-8 is refused with the fix', async ({ page }) => {

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { useNameForm } from '@/components/useNameForm';
-import { useLibraryState } from '@/shared/library/libraryStore';
+import { useLibrary, useLibraryState } from '@/shared/library/libraryStore';
 import { LIBRARY_CAPACITY } from '@/shared/library/limits';
 import { SPACING } from '@/shared/theme/tokens';
 
@@ -34,13 +34,17 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ songList, setlistId, onStartOver }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const [importId] = useState(useLibrary().createRecordId);
   const isLibraryLoaded = useLibraryState((state) => state.isLoaded);
-  const { setlist, remainingFreeSongCount, remainingCapacity } = useImportDestination(setlistId);
+  const { setlist, remainingFreeSongCount, remainingCapacity } = useImportDestination(
+    setlistId,
+    importId,
+  );
   const { rows, table, hasEdits, editRow, changeColumns } = usePreviewRows(
     songList,
     remainingFreeSongCount,
   );
-  const { progress, discardDialog, saveRows } = useSaveImport(setlist);
+  const { progress, discardDialog, saveRows } = useSaveImport(setlist, importId);
   const nameForm = useNameForm(songList.title || t('transfer.preview.defaultSetlistName'));
   const [showsWarningsOnly, setShowsWarningsOnly] = useState(false);
 

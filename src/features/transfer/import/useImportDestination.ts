@@ -1,5 +1,5 @@
 import { useIsPremium } from '@/features/premium';
-import { useLibraryState } from '@/shared/library/libraryStore';
+import { useLibraryState, type LibraryState } from '@/shared/library/libraryStore';
 import { FREE_LIMITS, LIBRARY_CAPACITY } from '@/shared/library/limits';
 import type { Setlist } from '@/shared/records/records';
 
@@ -12,10 +12,19 @@ interface ImportDestination {
   remainingCapacity: number;
 }
 
-export function useImportDestination(setlistId: string | undefined): ImportDestination {
+/** Excludes the songs that a failed attempt of `importId` saved, since a retry overwrites them. */
+function countOtherPresets({ presetsBySetlistId }: LibraryState, importId: string): number {
+  return [...presetsBySetlistId.values()].flat().filter(({ id }) => !id.startsWith(importId))
+    .length;
+}
+
+export function useImportDestination(
+  setlistId: string | undefined,
+  importId: string,
+): ImportDestination {
   const isPremium = useIsPremium();
   const setlists = useLibraryState((state) => state.setlists);
-  const presetCount = useLibraryState((state) => state.liveCounts.preset);
+  const presetCount = useLibraryState((state) => countOtherPresets(state, importId));
   // A free user who may not create a setlist can still fill the one they have.
   const fallbackSetlist =
     isPremium || setlists.length < FREE_LIMITS.setlist ? undefined : setlists[0];

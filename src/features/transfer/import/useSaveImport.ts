@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useDiscardGuard } from '@/components/overlays/useDiscardGuard';
 import { usePlayback } from '@/features/playback';
@@ -8,6 +8,7 @@ import { useNotices } from '@/shared/notices/noticeStore';
 import type { Setlist } from '@/shared/records/records';
 
 import type { PreviewRow } from './previewRows';
+import { showImportedNotice } from './showImportedNotice';
 import { useBulkSave } from '../useBulkSave';
 
 interface SaveImport {
@@ -18,30 +19,23 @@ interface SaveImport {
   saveRows: (rows: readonly PreviewRow[], newSetlistName: string) => Promise<void>;
 }
 
-export function useSaveImport(existingSetlist: Setlist | undefined): SaveImport {
+/** Every id derives from `importId`, so a double tap or a retry after a failure adds no duplicates. */
+export function useSaveImport(existingSetlist: Setlist | undefined, importId: string): SaveImport {
   const navigation = useNavigation();
   const library = useLibrary();
   const playback = usePlayback();
-  const { showNotice } = useNotices();
+  const notices = useNotices();
   const { progress, savePlan } = useBulkSave();
   const { discardDialog, allowLeaving } = useDiscardGuard(progress === null);
-  // Every id derives from this one, so a double tap or a retry after a failure adds no duplicates.
-  const [importId] = useState(library.createRecordId);
   const setlistId = existingSetlist?.id ?? importId;
-
-  function playPreset(draft: PresetDraft): void {
-    const preset = library.findRecord(draft);
-    if (!preset) return;
-    playback.loadPreset(preset);
-    void playback.startPlayback();
-  }
 
   async function saveRows(rows: readonly PreviewRow[], newSetlistName: string): Promise<void> {
     const setlistDrafts: RecordDraft[] = existingSetlist
       ? []
       : [{ kind: 'setlist', id: setlistId, name: newSetlistName }];
-    const presetDrafts = rows.map(({ song, index }): PresetDraft => ({
+    const presetDrafts = rows.map(({ song, hasKit, index }): PresetDraft => ({
       ...song,
+      kitId: hasKit ? song.kitId : playback.getState().click.kitId,
       kind: 'preset',
       id: `${importId}-${index}`,
       setlistId,
@@ -50,11 +44,7 @@ export function useSaveImport(existingSetlist: Setlist | undefined): SaveImport 
     const savedPlan = await savePlan(() => ({ drafts: [...setlistDrafts, ...presetDrafts] }));
     if (!savedPlan || !firstDraft) return;
 
-    showNotice({
-      messageKey: 'transfer.preview.imported',
-      values: { count: rows.length },
-      action: { labelKey: 'transfer.preview.play', onPress: () => playPreset(firstDraft) },
-    });
+    showImportedNotice({ library, notices, playback }, firstDraft, rows.length);
     allowLeaving();
     // `popTo` replaces this screen when the setlist's screen is not in the stack.
     if (navigation.isFocused())

@@ -35,7 +35,7 @@ export function createSongRow({
   ];
   if (!cells.name) flags.unshift({ code: 'nameMissing' });
   const song = { name: name.value, ...signature.value, ...tempo.value, ...settings.value };
-  return { sourceText, song, flags };
+  return { sourceText, song, hasKit: Boolean(cells.kit), flags };
 }
 
 /** Returns `Friday` for `# Friday` and for `Friday:`. */
@@ -52,6 +52,7 @@ export function createHeadingRow(text: string): SongRow {
       name: parseName(stripHeadingMarkup(text)).value,
       trainer: null,
     },
+    hasKit: false,
     flags: [{ code: 'heading' }],
   };
 }

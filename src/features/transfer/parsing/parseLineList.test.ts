@@ -82,6 +82,7 @@ describe('a line', () => {
     ['Night Bus - 1200 bpm', 300, 'tempoOutOfRange'],
     ['Night Bus - 120-126', 120, 'tempoAmbiguous'],
     ['Night Bus 96', 96, 'tempoAmbiguous'],
+    ['Night Bus 100-170', 100, 'tempoAmbiguous'],
     ['Night Bus ♩. = 72', 108, 'tempoConverted'],
   ])('%s is kept at %d BPM and flagged', (line, bpm, flagCode) => {
     expect(parseLine(line)).toMatchObject({ name: 'Night Bus', bpm, flagCodes: [flagCode] });
@@ -136,6 +137,13 @@ describe('a list', () => {
 
   it('treats the line above the numbering as a title', () => {
     expect(parseSongNames(['Gig 25', '1. Night Bus'])).toEqual(['Night Bus']);
+  });
+
+  it('keeps the first of plain names when a heading follows it', () => {
+    expect(parseSongNames(['Night Bus', 'BREAK', 'Slow Waltz'])).toEqual([
+      'Night Bus',
+      'Slow Waltz',
+    ]);
   });
 
   it('keeps the first of double-spaced names', () => {

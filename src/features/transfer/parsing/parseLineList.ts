@@ -1,6 +1,7 @@
 import { createHeadingRow, createSongRow, stripHeadingMarkup } from './createSongRow';
 import { isSectionLabel, matchHeaderCells } from './keywords';
 import { foldToAscii } from './normalizeText';
+import { parseWrittenTempo } from './parseTempo';
 import type { Flag, SongRow } from './song';
 import { splitSongLine, type SongLine } from './splitSongLine';
 
@@ -49,14 +50,18 @@ function isHeading({ line, cells, hasBareTempo }: ListItem): boolean {
   return stripHeadingMarkup(line) !== line || isSectionLabel(line) || isColumnHeader(line);
 }
 
-/** The first line is a title when the numbering starts below it, or a gap sets it apart. */
-function startsWithTitle(lines: readonly string[], [first, second]: readonly ListItem[]): boolean {
+/** The first line is a title when the numbering starts below it, or a gap or heading sets it apart. */
+function startsWithTitle(
+  lines: readonly string[],
+  [first, second, third]: readonly ListItem[],
+): boolean {
   if (!first || !second) return false;
   const precedesGap = isEmptyLine(lines[lines.indexOf(first.line) + 1] ?? '');
   if (FIRST_ITEM_MARKER.test(second.line)) return precedesGap || !hasListMarker(first.line);
   if (first.cells.tempo || hasListMarker(first.line)) return false;
   if (hasListMarker(second.line) || matchHeaderCells([first.line]).name === 0) return true;
-  return precedesGap && (Boolean(second.cells.tempo) || isHeading(second));
+  if (!isHeading(second)) return precedesGap && Boolean(second.cells.tempo);
+  return precedesGap || Boolean(third && (third.cells.tempo || hasListMarker(third.line)));
 }
 
 /** Parses trimmed `lines` that hold one song each. */
@@ -73,7 +78,8 @@ export function parseLineList(lines: readonly string[]): SongRow[] {
     const { line, cells, hasBareTempo, ignoredText } = item;
     if ((index === 0 && hasTitle) || isHeading(item)) return createHeadingRow(line);
     const sourceFlags: Flag[] = [];
-    if (hasBareTempo && isBareTempoAmbiguous)
+    // `parseTempo` already flags a range such as `100-170`.
+    if (hasBareTempo && isBareTempoAmbiguous && parseWrittenTempo(cells.tempo ?? ''))
       sourceFlags.push({ code: 'tempoAmbiguous', text: line });
     if (ignoredText) sourceFlags.push({ code: 'textIgnored', text: ignoredText });
     return createSongRow({ sourceText: line, cells, sourceFlags });

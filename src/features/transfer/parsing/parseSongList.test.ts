@@ -85,6 +85,11 @@ describe('other samples', () => {
   ])('finds the title of %s', (fileName, title) => {
     expect(parseSongList(readFixture(fileName)).title).toBe(title);
   });
+
+  it('finds a title directly above a section heading', () => {
+    const text = 'Friday @ The Crown\nSET 1\n1. Mustang Sally - 116';
+    expect(parseSongList(text).title).toBe('Friday @ The Crown');
+  });
 });
 
 describe('refusals', () => {

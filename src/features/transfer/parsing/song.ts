@@ -64,6 +64,8 @@ export interface SongRow {
   sourceText: string;
   /** Always valid, so that any row can be saved. */
   song: Song;
+  /** False when the source names no kit. Such a song is saved with the working kit. */
+  hasKit: boolean;
   flags: Flag[];
 }
 
