@@ -180,6 +180,6 @@ describe('a backup file', () => {
 
   it('is recognised when opened as a song list', async () => {
     const text = createBackup(await createLibrary([SETLIST, SONG]));
-    expect(() => parseSongList(text)).toThrow('backupAsList');
+    await expect(parseSongList(text)).rejects.toThrow('backupAsList');
   });
 });

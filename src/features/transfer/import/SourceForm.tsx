@@ -22,6 +22,8 @@ import { parseSongList, type SongList } from '../parsing/parseSongList';
 import { MAX_LIST_MEGABYTES } from '../sizeLimits';
 import { createErrorNotice, TransferError } from '../transferError';
 
+type Source = 'clipboard' | 'file' | 'textField';
+
 interface SourceFormProps {
   typedText: string;
   onChangeText: (text: string) => void;
@@ -34,6 +36,12 @@ export function SourceForm({ typedText, onChangeText, onRead }: SourceFormProps)
   const hasTypedText = typedText.trim() !== '';
   const { discardDialog } = useDiscardGuard(hasTypedText);
   const [errors, setErrors] = useState<{ buttons?: string; textField?: string }>({});
+  const [busySource, setBusySource] = useState<Source | null>(null);
+
+  function parseSource(source: Source, text: string): Promise<SongList> {
+    setBusySource(source);
+    return parseSongList(text, customKitIds).finally(() => setBusySource(null));
+  }
 
   function describeError(error: unknown, fallbackKey: ParseKeys): string {
     const { messageKey, values } = createErrorNotice(error, fallbackKey);
@@ -45,7 +53,7 @@ export function SourceForm({ typedText, onChangeText, onRead }: SourceFormProps)
       // iOS returns an empty string when the user denies the paste.
       const text = await getStringAsync();
       if (text === '') throw new TransferError('clipboardEmpty');
-      onRead(parseSongList(text, customKitIds));
+      onRead(await parseSource('clipboard', text));
     } catch (error) {
       setErrors({ buttons: describeError(error, 'transfer.errors.clipboardFailed') });
     }
@@ -55,16 +63,16 @@ export function SourceForm({ typedText, onChangeText, onRead }: SourceFormProps)
     try {
       const file = await pickFile(MAX_LIST_MEGABYTES);
       if (!file) return;
-      const songList = parseSongList(decodeText(file.bytes), customKitIds);
+      const songList = await parseSource('file', decodeText(file.bytes));
       onRead({ ...songList, title: songList.title ?? parseName(file.baseName).value });
     } catch (error) {
       setErrors({ buttons: describeError(error, 'transfer.errors.readFailed') });
     }
   }
 
-  function readTypedText(): void {
+  async function readTypedText(): Promise<void> {
     try {
-      onRead(parseSongList(typedText, customKitIds));
+      onRead(await parseSource('textField', typedText));
     } catch (error) {
       setErrors({ textField: describeError(error, 'transfer.errors.noSongs') });
     }
@@ -79,6 +87,7 @@ export function SourceForm({ typedText, onChangeText, onRead }: SourceFormProps)
             label={t('transfer.source.preview')}
             variant="primary"
             size="large"
+            busy={busySource === 'textField'}
             onPress={readTypedText}
           />
         )
@@ -90,12 +99,14 @@ export function SourceForm({ typedText, onChangeText, onRead }: SourceFormProps)
           label={t('transfer.source.paste')}
           icon={ClipboardPaste}
           variant={hasTypedText ? 'secondary' : 'primary'}
+          busy={busySource === 'clipboard'}
           onPress={readClipboard}
           style={styles.button}
         />
         <Button
           label={t('transfer.source.openFile')}
           icon={FolderOpen}
+          busy={busySource === 'file'}
           onPress={readFile}
           style={styles.button}
         />

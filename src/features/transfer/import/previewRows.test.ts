@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { applyRowEdits } from './previewRows';
 import { parseLineList } from '../parsing/parseLineList';
 
-const ROWS = parseLineList(['Slow Waltz - 84', 'BREAK', 'Night Bus', '1979 - 127']);
+const ROWS = await parseLineList(['Slow Waltz - 84', 'BREAK', 'Night Bus', '1979 - 127']);
 
 it('selects the first songs that fit, and no heading', () => {
   const selection = applyRowEdits(ROWS, new Map(), 2).map(({ isSelected }) => isSelected);

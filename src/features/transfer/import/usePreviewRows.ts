@@ -31,7 +31,12 @@ export function usePreviewRows(initialList: SongList, maxSelectedCount: number):
   function changeColumns(columns: ColumnMap): void {
     if (!songList.table) return;
     const table = { ...songList.table, columns };
-    setSongList({ ...songList, table, rows: parseTableRows(table, customKitIds) });
+    setSongList({ ...songList, table });
+    void parseTableRows(table, customKitIds).then((parsedRows) =>
+      setSongList((current) =>
+        current.table === table ? { ...current, rows: parsedRows } : current,
+      ),
+    );
   }
 
   return { rows, table: songList.table, hasEdits: edits.size > 0, editRow, changeColumns };

@@ -7,13 +7,13 @@ import { nameSchema } from '@/shared/records/fieldSchemas';
 import { isEmptyLine, parseLineList } from './parseLineList';
 import { isHeadingRow } from './song';
 
-function parseLine(line) {
-  const [{ song, flags }] = parseLineList([line]);
+async function parseLine(line) {
+  const [{ song, flags }] = await parseLineList([line]);
   return { ...song, flagCodes: flags.map(({ code }) => code) };
 }
 
-function parseSongNames(lines) {
-  return parseLineList(lines)
+async function parseSongNames(lines) {
+  return (await parseLineList(lines))
     .filter((row) => !isHeadingRow(row))
     .map(({ song }) => song.name);
 }
@@ -36,8 +36,8 @@ describe('a line', () => {
     ['22 - 104', '22', 104],
     ['5.15 - 100', '5.15', 100],
     ['夜のバス（９６）', '夜のバス', 96],
-  ])('%s gives a name and a tempo', (line, name, bpm) => {
-    expect(parseLine(line)).toMatchObject({ name, bpm, flagCodes: [] });
+  ])('%s gives a name and a tempo', async (line, name, bpm) => {
+    expect(await parseLine(line)).toMatchObject({ name, bpm, flagCodes: [] });
   });
 
   it.each([
@@ -46,8 +46,8 @@ describe('a line', () => {
     'Slow Waltz,84,3/4',
     'Slow Waltz,3/4,84 bpm',
     'Slow Waltz - 84 bpm 3/4',
-  ])('%s gives a time signature', (line) => {
-    expect(parseLine(line)).toMatchObject({
+  ])('%s gives a time signature', async (line) => {
+    expect(await parseLine(line)).toMatchObject({
       name: 'Slow Waltz',
       bpm: 84,
       beatsPerBar: 3,
@@ -63,18 +63,25 @@ describe('a line', () => {
     'Open 24/7',
     'Summer (1969)',
     'Night Bus - 3:45',
-  ])('%s is a name without a tempo', (line) => {
-    expect(parseLine(line)).toMatchObject({ name: line, bpm: 120, flagCodes: ['tempoMissing'] });
-  });
-
-  it.each(['Jig ♩.=72 6/8', 'Jig (dotted quarter = 72, 6/8)'])('%s gives a tempo unit', (line) => {
-    expect(parseLine(line)).toMatchObject({
-      name: 'Jig',
-      bpm: 72,
-      tempoUnit: 'dottedQuarter',
-      flagCodes: [],
+  ])('%s is a name without a tempo', async (line) => {
+    expect(await parseLine(line)).toMatchObject({
+      name: line,
+      bpm: 120,
+      flagCodes: ['tempoMissing'],
     });
   });
+
+  it.each(['Jig ♩.=72 6/8', 'Jig (dotted quarter = 72, 6/8)'])(
+    '%s gives a tempo unit',
+    async (line) => {
+      expect(await parseLine(line)).toMatchObject({
+        name: 'Jig',
+        bpm: 72,
+        tempoUnit: 'dottedQuarter',
+        flagCodes: [],
+      });
+    },
+  );
 
   it.each([
     ['Night Bus - TBD', 120, 'tempoUnreadable'],
@@ -84,14 +91,14 @@ describe('a line', () => {
     ['Night Bus 96', 96, 'tempoAmbiguous'],
     ['Night Bus 100-170', 100, 'tempoAmbiguous'],
     ['Night Bus ♩. = 72', 108, 'tempoConverted'],
-  ])('%s is kept at %d BPM and flagged', (line, bpm, flagCode) => {
-    expect(parseLine(line)).toMatchObject({ name: 'Night Bus', bpm, flagCodes: [flagCode] });
+  ])('%s is kept at %d BPM and flagged', async (line, bpm, flagCode) => {
+    expect(await parseLine(line)).toMatchObject({ name: 'Night Bus', bpm, flagCodes: [flagCode] });
   });
 
   it.each(['Night Bus - 96 (capo 2)', 'Night Bus (capo 2, 96)'])(
     '%s reports the unused text',
-    (line) => {
-      expect(parseLineList([line])).toMatchObject([
+    async (line) => {
+      expect(await parseLineList([line])).toMatchObject([
         { song: { name: 'Night Bus', bpm: 96 }, flags: [{ code: 'textIgnored', text: 'capo 2' }] },
       ]);
     },
@@ -107,47 +114,50 @@ describe('a line', () => {
     '休憩',
     '## Acoustic',
     'Spares:',
-  ])('%s is a heading', (line) => {
-    expect(parseLine(line).flagCodes).toEqual(['heading']);
+  ])('%s is a heading', async (line) => {
+    expect((await parseLine(line)).flagCodes).toEqual(['heading']);
   });
 
-  it('is a song when a section word has a tempo', () => {
-    expect(parseLine('Encore - 120')).toMatchObject({ name: 'Encore', flagCodes: [] });
+  it('is a song when a section word has a tempo', async () => {
+    expect(await parseLine('Encore - 120')).toMatchObject({ name: 'Encore', flagCodes: [] });
   });
 });
 
 describe('a list', () => {
-  it('does not flag trailing numbers when most lines end in one', () => {
-    const rows = parseLineList(['Night Bus 96', 'Route 66 140', 'Slow Waltz 84']);
+  it('does not flag trailing numbers when most lines end in one', async () => {
+    const rows = await parseLineList(['Night Bus 96', 'Route 66 140', 'Slow Waltz 84']);
     expect(rows.flatMap(({ flags }) => flags)).toEqual([]);
   });
 
-  it('drops unpunctuated numbers that count up', () => {
-    expect(parseSongNames(['1 Night Bus', '2 Slow Waltz', '3 2 Doors Down'])).toEqual([
+  it('drops unpunctuated numbers that count up', async () => {
+    expect(await parseSongNames(['1 Night Bus', '2 Slow Waltz', '3 2 Doors Down'])).toEqual([
       'Night Bus',
       'Slow Waltz',
       '2 Doors Down',
     ]);
   });
 
-  it('keeps leading numbers that do not count up', () => {
+  it('keeps leading numbers that do not count up', async () => {
     const lines = ['2 Doors Down', '9 to 5', '99 Balloons'];
-    expect(parseSongNames(lines)).toEqual(lines);
+    expect(await parseSongNames(lines)).toEqual(lines);
   });
 
-  it('treats the line above the numbering as a title', () => {
-    expect(parseSongNames(['Gig 25', '1. Night Bus'])).toEqual(['Night Bus']);
+  it('treats the line above the numbering as a title', async () => {
+    expect(await parseSongNames(['Gig 25', '1. Night Bus'])).toEqual(['Night Bus']);
   });
 
-  it('keeps the first of plain names when a heading follows it', () => {
-    expect(parseSongNames(['Night Bus', 'BREAK', 'Slow Waltz'])).toEqual([
+  it('keeps the first of plain names when a heading follows it', async () => {
+    expect(await parseSongNames(['Night Bus', 'BREAK', 'Slow Waltz'])).toEqual([
       'Night Bus',
       'Slow Waltz',
     ]);
   });
 
-  it('keeps the first of double-spaced names', () => {
-    expect(parseSongNames(['Night Bus', '', 'Slow Waltz'])).toEqual(['Night Bus', 'Slow Waltz']);
+  it('keeps the first of double-spaced names', async () => {
+    expect(await parseSongNames(['Night Bus', '', 'Slow Waltz'])).toEqual([
+      'Night Bus',
+      'Slow Waltz',
+    ]);
   });
 });
 
@@ -169,10 +179,10 @@ describe('fuzzing', () => {
     .tuple(fc.array(token, { maxLength: 10 }), fc.constantFrom(1, 1, 1, 30, 140))
     .map(([tokens, repeatCount]) => tokens.join('').repeat(repeatCount).trim());
 
-  it('gives one valid song for every non-empty line', () => {
-    fc.assert(
-      fc.property(fc.array(line, { maxLength: 6 }), (lines) => {
-        const rows = parseLineList(lines);
+  it('gives one valid song for every non-empty line', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(line, { maxLength: 6 }), async (lines) => {
+        const rows = await parseLineList(lines);
 
         expect(rows).toHaveLength(lines.filter((text) => !isEmptyLine(text)).length);
         for (const { song } of rows) {

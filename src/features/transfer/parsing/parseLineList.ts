@@ -1,5 +1,6 @@
 import { createHeadingRow, createSongRow, stripHeadingMarkup } from './createSongRow';
 import { isSectionLabel, matchHeaderCells } from './keywords';
+import { mapInSlices } from './mapInSlices';
 import { foldToAscii } from './normalizeText';
 import { parseWrittenTempo } from './parseTempo';
 import type { Flag, SongRow } from './song';
@@ -65,16 +66,16 @@ function startsWithTitle(
 }
 
 /** Parses trimmed `lines` that hold one song each. */
-export function parseLineList(lines: readonly string[]): SongRow[] {
+export async function parseLineList(lines: readonly string[]): Promise<SongRow[]> {
   const contentLines = lines.filter((line) => !isEmptyLine(line));
   const markerPattern = hasPlainNumbering(contentLines) ? PLAIN_NUMBER : LIST_MARKER;
-  const items = contentLines.map((line) => splitListItem(line, markerPattern));
+  const items = await mapInSlices(contentLines, (line) => splitListItem(line, markerPattern));
   const hasTitle = startsWithTitle(lines, items);
   // A trailing number may belong to the name, unless the list writes most of its tempos that way.
   const bareTempoCount = items.filter((item) => item.hasBareTempo).length;
   const isBareTempoAmbiguous = bareTempoCount <= Math.max(1, items.length / 2);
 
-  return items.map((item, index) => {
+  return mapInSlices(items, (item, index) => {
     const { line, cells, hasBareTempo, ignoredText } = item;
     if ((index === 0 && hasTitle) || isHeading(item)) return createHeadingRow(line);
     const sourceFlags: Flag[] = [];

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { formatTimeSignature } from '@/shared/music/meter';
 import { findNameError } from '@/shared/records/fieldSchemas';
@@ -23,9 +23,9 @@ function readFixture(fileName) {
   return decodeText(readFileSync(`test/fixtures/import/${fileName}`));
 }
 
-function describeSongs(text) {
-  return parseSongList(text)
-    .rows.filter((row) => !isHeadingRow(row))
+async function describeSongs(text) {
+  return (await parseSongList(text)).rows
+    .filter((row) => !isHeadingRow(row))
     .map(({ song, flags }) => {
       const warningCodes = flags.filter(isWarning).map(({ code }) => code);
       return [song.name, song.bpm, formatTimeSignature(song), ...warningCodes].join(' ');
@@ -33,14 +33,14 @@ function describeSongs(text) {
 }
 
 function expectRefusal(readInput, code, values = {}) {
-  expect(readInput).toThrow(expect.objectContaining({ code, values }));
+  return expect(readInput).rejects.toMatchObject({ code, values });
 }
 
 describe('the same list', () => {
   it.each(['plain.csv', 'german-spreadsheet.csv', 'notes-table.md', 'copied-cells.tsv'])(
     'gives the same songs from %s',
-    (fileName) => {
-      expect(describeSongs(readFixture(fileName))).toEqual(EXPECTED_SONGS);
+    async (fileName) => {
+      expect(await describeSongs(readFixture(fileName))).toEqual(EXPECTED_SONGS);
     },
   );
 
@@ -50,14 +50,14 @@ describe('the same list', () => {
     ['a delimiter hint', (text) => `sep=,\n${text}`],
     ['a title and empty rows', (text) => `Friday,,\n,,\n${text},,\n\n`],
     ['a code fence', (text) => `\`\`\`csv\n${text}\`\`\``],
-  ])('gives the same songs with %s', (_variant, rewriteText) => {
-    expect(describeSongs(rewriteText(readFixture('plain.csv')))).toEqual(EXPECTED_SONGS);
+  ])('gives the same songs with %s', async (_variant, rewriteText) => {
+    expect(await describeSongs(rewriteText(readFixture('plain.csv')))).toEqual(EXPECTED_SONGS);
   });
 });
 
 describe('other samples', () => {
-  it('reads a list whose lines are each typed differently', () => {
-    expect(describeSongs(readFixture('typed-list.txt'))).toEqual([
+  it('reads a list whose lines are each typed differently', async () => {
+    expect(await describeSongs(readFixture('typed-list.txt'))).toEqual([
       'Harbour Lights 132 4/4',
       'Slow Waltz 84 3/4',
       'Café Müller 92.5 4/4',
@@ -69,8 +69,8 @@ describe('other samples', () => {
     ]);
   });
 
-  it("reads a streaming service's export", () => {
-    expect(describeSongs(readFixture('streaming-export.csv'))).toEqual([
+  it("reads a streaming service's export", async () => {
+    expect(await describeSongs(readFixture('streaming-export.csv'))).toEqual([
       'Harbour Lights 132 4/4',
       'Slow Waltz 83.4 3/4',
       'Night Bus 120 4/4 tempoUnreadable',
@@ -82,13 +82,13 @@ describe('other samples', () => {
     ['german-spreadsheet.csv', 'Sommerfest 2027'],
     ['notes-table.md', 'Friday set'],
     ['plain.csv', null],
-  ])('finds the title of %s', (fileName, title) => {
-    expect(parseSongList(readFixture(fileName)).title).toBe(title);
+  ])('finds the title of %s', async (fileName, title) => {
+    expect((await parseSongList(readFixture(fileName))).title).toBe(title);
   });
 
-  it('finds a title directly above a section heading', () => {
+  it('finds a title directly above a section heading', async () => {
     const text = 'Friday @ The Crown\nSET 1\n1. Mustang Sally - 116';
-    expect(parseSongList(text).title).toBe('Friday @ The Crown');
+    expect((await parseSongList(text)).title).toBe('Friday @ The Crown');
   });
 });
 
@@ -100,36 +100,40 @@ describe('refusals', () => {
     ['a zip archive, such as .xlsx', Buffer.from('PK\x03\x04\x14\x00\x06\x00', 'latin1')],
     ['PDF', Buffer.from('%PDF-1.4\n1 0 obj')],
     ['RTF', Buffer.from('{\\rtf1\\ansi Night Bus}')],
-  ])('refuses %s', (_format, bytes) => {
-    expectRefusal(() => parseSongList(decodeText(bytes)), 'notText');
+  ])('refuses %s', async (_format, bytes) => {
+    await expectRefusal(async () => parseSongList(decodeText(bytes)), 'notText');
   });
 
-  it('names the line of an unbalanced quote', () => {
+  it('names the line of an unbalanced quote', async () => {
     const text = 'Song,BPM\n\nSlow Waltz,84\n"Night Bus,96\n1979,127';
-    expectRefusal(() => parseSongList(text), 'unbalancedQuote', { lineNumber: 4 });
+    await expectRefusal(async () => parseSongList(text), 'unbalancedQuote', { lineNumber: 4 });
   });
 
-  it.each(['', ' \n\n', 'Title,BPM\n'])('refuses %j, which has no songs', (text) => {
-    expectRefusal(() => parseSongList(text), 'noSongs');
+  it.each(['', ' \n\n', 'Title,BPM\n'])('refuses %j, which has no songs', async (text) => {
+    await expectRefusal(async () => parseSongList(text), 'noSongs');
   });
 
-  it('refuses text over 2 MB', () => {
-    expectRefusal(() => parseSongList('a'.repeat(2 * 1024 * 1024 + 1)), 'tooLarge', {
+  it('refuses text over 2 MB', async () => {
+    await expectRefusal(async () => parseSongList('a'.repeat(2 * 1024 * 1024 + 1)), 'tooLarge', {
       maxMegabytes: 2,
     });
   });
 
-  it('accepts as many songs as the library holds', () => {
-    expect(parseSongList('Night Bus - 96\n'.repeat(5000)).rows).toHaveLength(5000);
+  it('accepts as many songs as the library holds', async () => {
+    expect((await parseSongList('Night Bus - 96\n'.repeat(5000))).rows).toHaveLength(5000);
   });
 
-  it.each([5001, 100_000])('refuses %d songs', (songCount) => {
-    expectRefusal(() => parseSongList('Night Bus - 96\n'.repeat(songCount)), 'tooManyRows', {
-      maxCount: 5000,
-    });
+  it.each([5001, 100_000])('refuses %d songs', async (songCount) => {
+    await expectRefusal(
+      async () => parseSongList('Night Bus - 96\n'.repeat(songCount)),
+      'tooManyRows',
+      {
+        maxCount: 5000,
+      },
+    );
   });
 
-  it('gives valid names or a refusal for any table', () => {
+  it('gives valid names or a refusal for any table', async () => {
     const token = fc.constantFrom(
       ...',;|\t\n"\' #:'.split(''),
       'Title',
@@ -139,10 +143,10 @@ describe('refusals', () => {
       '6/8',
       '\n',
     );
-    fc.assert(
-      fc.property(fc.array(token, { maxLength: 40, size: 'max' }), (tokens) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(token, { maxLength: 40, size: 'max' }), async (tokens) => {
         try {
-          const { rows } = parseSongList(tokens.join(''));
+          const { rows } = await parseSongList(tokens.join(''));
           return rows.every(({ song }) => findNameError(song.name) === null);
         } catch (error) {
           return error instanceof TransferError;
@@ -151,4 +155,14 @@ describe('refusals', () => {
       { numRuns: 1500 },
     );
   });
+});
+
+it.each([
+  ['list', 'Night Bus - 96\n'],
+  ['table', 'Night Bus;96\n'],
+])('lets timers run while it parses a long %s', async (_format, line) => {
+  const onTimeout = vi.fn();
+  setTimeout(onTimeout, 0);
+  await parseSongList(line.repeat(1000));
+  expect(onTimeout).toHaveBeenCalled();
 });

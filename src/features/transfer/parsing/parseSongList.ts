@@ -28,8 +28,11 @@ const DELIMITER_HINT = /^\s*"?sep=.+\n/;
 /** Word processors and Apple's Notes put these on the clipboard for a soft line break. */
 const LINE_BREAK = /[\n\v\u2028\u2029]/;
 
-/** Parses a pasted or opened list. Throws a `TransferError` when it is refused as a whole. */
-export function parseSongList(input: string, customKitIds: readonly string[] = []): SongList {
+/** Parses a pasted or opened list. Rejects with a `TransferError` when it is refused as a whole. */
+export async function parseSongList(
+  input: string,
+  customKitIds: readonly string[] = [],
+): Promise<SongList> {
   // A UTF-16 code unit takes at least one byte in UTF-8.
   assertSizeWithinLimit(input.length, MAX_LIST_MEGABYTES);
   if (BACKUP_START.test(input.trimStart())) throw new TransferError('backupAsList');
@@ -42,7 +45,7 @@ export function parseSongList(input: string, customKitIds: readonly string[] = [
     throw new TransferError('tooManyRows', { maxCount: MAX_SONG_COUNT });
 
   const table = parseTable(text);
-  const rows = table ? parseTableRows(table, customKitIds) : parseLineList(lines);
+  const rows = table ? await parseTableRows(table, customKitIds) : await parseLineList(lines);
   const songCount = rows.filter((row) => !isHeadingRow(row)).length;
   if (songCount === 0) throw new TransferError('noSongs');
   if (songCount > MAX_SONG_COUNT)

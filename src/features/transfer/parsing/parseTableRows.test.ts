@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { parseSongList } from './parseSongList';
 import { parseTableRows } from './parseTableRows';
 
-function parseRows(...lines) {
-  return parseSongList(lines.join('\n')).rows.map(({ song, flags }) => ({
+async function parseRows(...lines) {
+  return (await parseSongList(lines.join('\n'))).rows.map(({ song, flags }) => ({
     ...song,
     flagCodes: flags.map(({ code }) => code),
   }));
@@ -26,42 +26,46 @@ describe('headers', () => {
     ['ko', '제목;템포;박자'],
     ['zh-Hans', '歌名;速度;拍号'],
     ['zh-Hant', '標題;速度;拍號'],
-  ])('are recognised in %s', (_language, header) => {
-    expect(parseRows(`#;${header}`, '101;Slow Waltz;84;3')).toMatchObject([
+  ])('are recognised in %s', async (_language, header) => {
+    expect(await parseRows(`#;${header}`, '101;Slow Waltz;84;3')).toMatchObject([
       { name: 'Slow Waltz', bpm: 84, beatsPerBar: 3, beatUnit: 4, flagCodes: [] },
     ]);
   });
 
-  it('do not take Set Name or Album Name for the name', () => {
-    expect(parseRows('Set Name,Album Name,Name,BPM', 'Friday,Low Tide,Night Bus,96')).toMatchObject(
-      [{ name: 'Night Bus' }],
-    );
+  it('do not take Set Name or Album Name for the name', async () => {
+    expect(
+      await parseRows('Set Name,Album Name,Name,BPM', 'Friday,Low Tide,Night Bus,96'),
+    ).toMatchObject([{ name: 'Night Bus' }]);
   });
 
-  it('leave the name column to the user when none is named', () => {
-    expect(parseSongList('Album Name,BPM\nLow Tide,96').table.columns).toEqual({ tempo: 1 });
+  it('leave the name column to the user when none is named', async () => {
+    expect((await parseSongList('Album Name,BPM\nLow Tide,96')).table.columns).toEqual({
+      tempo: 1,
+    });
   });
 
-  it('are not needed for a column of time signatures', () => {
-    expect(parseRows('Song,BPM,Time', 'Slow Waltz,84,3/4')).toMatchObject([{ beatsPerBar: 3 }]);
+  it('are not needed for a column of time signatures', async () => {
+    expect(await parseRows('Song,BPM,Time', 'Slow Waltz,84,3/4')).toMatchObject([
+      { beatsPerBar: 3 },
+    ]);
   });
 
-  it('prefer BPM to Tempo', () => {
-    expect(parseRows('Song,Tempo,BPM', 'Night Bus,Medium,96')).toMatchObject([
+  it('prefer BPM to Tempo', async () => {
+    expect(await parseRows('Song,Tempo,BPM', 'Night Bus,Medium,96')).toMatchObject([
       { bpm: 96, flagCodes: [] },
     ]);
   });
 
-  it('are not found in a song that is named like one', () => {
-    expect(parseRows('Name, 148', 'Night Bus, 96')).toMatchObject([
+  it('are not found in a song that is named like one', async () => {
+    expect(await parseRows('Name, 148', 'Night Bus, 96')).toMatchObject([
       { name: 'Name' },
       { name: 'Night Bus' },
     ]);
   });
 
-  it('give way to the columns that the user chooses', () => {
-    const { table } = parseSongList('Song,BPM,Live\nNight Bus,96,104');
-    const [row] = parseTableRows({ ...table, columns: { name: 0, tempo: 2 } }, []);
+  it('give way to the columns that the user chooses', async () => {
+    const { table } = await parseSongList('Song,BPM,Live\nNight Bus,96,104');
+    const [row] = await parseTableRows({ ...table, columns: { name: 0, tempo: 2 } }, []);
     expect(row.song.bpm).toBe(104);
   });
 });
@@ -79,8 +83,8 @@ describe('cells', () => {
     ['12', 20, ['tempoOutOfRange']],
     ['350', 300, ['tempoOutOfRange']],
     ['96 then 140', 96, ['tempoAmbiguous']],
-  ])('tempo "%s" gives %d', (text, bpm, flagCodes) => {
-    expect(parseRows('Song;BPM', `Night Bus;${text}`)).toMatchObject([{ bpm, flagCodes }]);
+  ])('tempo "%s" gives %d', async (text, bpm, flagCodes) => {
+    expect(await parseRows('Song;BPM', `Night Bus;${text}`)).toMatchObject([{ bpm, flagCodes }]);
   });
 
   it.each([
@@ -93,14 +97,14 @@ describe('cells', () => {
     ['21/8', 4, 4, ['signatureUnreadable']],
     ['2+2+3/8', 4, 4, ['signatureUnreadable']],
     ['6/8, 3/4', 4, 4, ['signatureUnreadable']],
-  ])('time signature "%s" gives %d/%d', (text, beatsPerBar, beatUnit, flagCodes) => {
-    expect(parseRows('Song;BPM;Meter', `Night Bus;96;${text}`)).toMatchObject([
+  ])('time signature "%s" gives %d/%d', async (text, beatsPerBar, beatUnit, flagCodes) => {
+    expect(await parseRows('Song;BPM;Meter', `Night Bus;96;${text}`)).toMatchObject([
       { beatsPerBar, beatUnit, flagCodes },
     ]);
   });
 
-  it('a long name is cut at 60 code points and flagged', () => {
-    expect(parseRows('Song,BPM', `${'🎷'.repeat(61)},96`)).toMatchObject([
+  it('a long name is cut at 60 code points and flagged', async () => {
+    expect(await parseRows('Song,BPM', `${'🎷'.repeat(61)},96`)).toMatchObject([
       { name: '🎷'.repeat(60), flagCodes: ['nameTooLong'] },
     ]);
   });
@@ -111,32 +115,34 @@ describe('cells', () => {
     ['Accents', 'accent normal', 'settingIgnored'],
     ['Tempo Unit', 'whole', 'settingIgnored'],
     ['Trainer Start BPM', '80', 'trainerIgnored'],
-  ])('an invalid %s is flagged', (header, text, flagCode) => {
-    expect(parseRows(`Song,BPM,${header}`, `Night Bus,96,${text}`)).toMatchObject([
+  ])('an invalid %s is flagged', async (header, text, flagCode) => {
+    expect(await parseRows(`Song,BPM,${header}`, `Night Bus,96,${text}`)).toMatchObject([
       { flagCodes: [flagCode] },
     ]);
   });
 });
 
 describe('rows', () => {
-  it('flags a row with too many cells', () => {
-    expect(parseRows('Song,BPM', 'Night Bus,92,5')).toMatchObject([
+  it('flags a row with too many cells', async () => {
+    expect(await parseRows('Song,BPM', 'Night Bus,92,5')).toMatchObject([
       { bpm: 92, flagCodes: ['tooManyCells'] },
     ]);
   });
 
-  it('accepts a delimiter at the end of every row', () => {
-    expect(parseRows('Song,BPM', 'Night Bus,96,', 'Slow Waltz,84,')).toMatchObject([
+  it('accepts a delimiter at the end of every row', async () => {
+    expect(await parseRows('Song,BPM', 'Night Bus,96,', 'Slow Waltz,84,')).toMatchObject([
       { flagCodes: [] },
       { flagCodes: [] },
     ]);
   });
 
-  it('keeps a row that has a tempo but no name', () => {
-    expect(parseRows('Song,BPM', ',96')).toMatchObject([{ bpm: 96, flagCodes: ['nameMissing'] }]);
+  it('keeps a row that has a tempo but no name', async () => {
+    expect(await parseRows('Song,BPM', ',96')).toMatchObject([
+      { bpm: 96, flagCodes: ['nameMissing'] },
+    ]);
   });
 
-  it.each(['BREAK,', 'Song,BPM', 'Total,96'])('treats "%s" as a heading', (line) => {
-    expect(parseRows('Song,BPM', 'Night Bus,96', line)[1].flagCodes).toEqual(['heading']);
+  it.each(['BREAK,', 'Song,BPM', 'Total,96'])('treats "%s" as a heading', async (line) => {
+    expect((await parseRows('Song,BPM', 'Night Bus,96', line))[1].flagCodes).toEqual(['heading']);
   });
 });

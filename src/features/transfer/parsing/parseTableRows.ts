@@ -1,6 +1,7 @@
 import { createHeadingRow, createSongRow } from './createSongRow';
 import { isTempoCell } from './inferColumns';
 import { isSectionLabel, isTotalLabel, type ColumnMap } from './keywords';
+import { mapInSlices } from './mapInSlices';
 import { countFilledCells, type Table } from './parseTable';
 import { SONG_FIELDS, type SongCells, type SongRow } from './song';
 
@@ -37,7 +38,10 @@ function countTitleRows({ rows, headerIndex }: Table): number {
 }
 
 /** Parses each row of `table` but its header through `table.columns`. */
-export function parseTableRows(table: Table, customKitIds: readonly string[]): SongRow[] {
+export async function parseTableRows(
+  table: Table,
+  customKitIds: readonly string[],
+): Promise<SongRow[]> {
   const { rows, headerIndex, columns } = table;
   const header = rows[headerIndex];
   const titleCount = countTitleRows(table);
@@ -63,5 +67,5 @@ export function parseTableRows(table: Table, customKitIds: readonly string[]): S
   }
 
   const titleRows = rows.slice(0, titleCount).map(joinCells).map(createHeadingRow);
-  return [...titleRows, ...bodyRows.map(parseBodyRow)];
+  return [...titleRows, ...(await mapInSlices(bodyRows, parseBodyRow))];
 }

@@ -19,11 +19,11 @@ function createSong(fields) {
 }
 
 describe('CSV', () => {
-  it('imports again with every column', () => {
-    fc.assert(
-      fc.property(songsArbitrary, (songs) => {
+  it('imports again with every column', async () => {
+    await fc.assert(
+      fc.asyncProperty(songsArbitrary, async (songs) => {
         const text = decodeText(Buffer.from(formatSetlistCsv(songs)));
-        const { rows } = parseSongList(text, [CUSTOM_KIT_ID]);
+        const { rows } = await parseSongList(text, [CUSTOM_KIT_ID]);
 
         expect(rows.map(({ song }) => song)).toEqual(songs);
         expect(rows.flatMap(({ flags }) => flags)).toEqual([]);
@@ -59,7 +59,7 @@ describe('text', () => {
     );
   });
 
-  it('imports again with the same names, time signatures and speeds', () => {
+  it('imports again with the same names, time signatures and speeds', async () => {
     const pickFields = ({ name, bpm, tempoUnit, beatsPerBar, beatUnit }) => [
       name,
       bpm,
@@ -67,9 +67,9 @@ describe('text', () => {
       beatsPerBar,
       beatUnit,
     ];
-    fc.assert(
-      fc.property(setlistNameArbitrary, songsArbitrary, (setlistName, songs) => {
-        const { rows } = parseSongList(formatSetlistText(setlistName, songs));
+    await fc.assert(
+      fc.asyncProperty(setlistNameArbitrary, songsArbitrary, async (setlistName, songs) => {
+        const { rows } = await parseSongList(formatSetlistText(setlistName, songs));
         const importedSongs = rows.filter((row) => !isHeadingRow(row)).map(({ song }) => song);
 
         expect(importedSongs.map(pickFields)).toEqual(songs.map(pickFields));
