@@ -64,25 +64,31 @@ test('acceptance check 11: Mix & Match kit', async ({ page }) => {
   ]);
 });
 
-test('a running click follows an edit of its kit, then falls back when it is deleted', async ({
-  page,
-}) => {
-  const readLastSoundName = async () => listSoundNames(await readRecording(page)).at(-2);
-  await openApp(page, { path: '/kits', tier: 'premium' });
-  await createKit(page, 'Stage mix');
-  await startFromHome(page);
-  await getButton(page, 'Kits').click();
+test.describe('a click that runs on a custom kit', () => {
+  const readLastSoundName = async (page) => listSoundNames(await readRecording(page)).at(-2);
 
-  await getButton(page, 'Edit Stage mix').click();
-  await chooseSound(page, 'Normal', 'Percussion Cowbell');
-  await getButton(page, 'Save').click();
-  await expect.poll(readLastSoundName).toBe('percussion accent');
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { path: '/kits', tier: 'premium' });
+    await createKit(page, 'Stage mix');
+    await startFromHome(page);
+    await getButton(page, 'Kits').click();
+    await getButton(page, 'Edit Stage mix').click();
+  });
 
-  await getButton(page, 'Edit Stage mix').click();
-  await getButton(page, 'Delete kit').click();
-  await getButton(page.getByRole('dialog'), 'Delete').click();
-  await expect(getKit(page, 'Classic')).toBeChecked();
-  await expect.poll(readLastSoundName).toBe('classic normal');
+  test('follows an edit of the kit', async ({ page }) => {
+    await chooseSound(page, 'Normal', 'Percussion Cowbell');
+    await getButton(page, 'Save').click();
+
+    await expect.poll(() => readLastSoundName(page)).toBe('percussion accent');
+  });
+
+  test('falls back to Classic when the kit is deleted', async ({ page }) => {
+    await getButton(page, 'Delete kit').click();
+    await getButton(page.getByRole('dialog'), 'Delete').click();
+
+    await expect(getKit(page, 'Classic')).toBeChecked();
+    await expect.poll(() => readLastSoundName(page)).toBe('classic normal');
+  });
 });
 
 test('a locked kit can be previewed', async ({ page }) => {
@@ -104,13 +110,18 @@ test('a locked kit is selected only after the purchase', async ({ page }) => {
   await expect(getKit(page, 'Drum')).toBeChecked();
 });
 
-test('a kit without a name is refused, and its draft is not lost unasked', async ({ page }) => {
+test('a kit without a name is refused', async ({ page }) => {
+  await openApp(page, { path: '/kits/edit', tier: 'premium' });
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Enter a name.')).toBeVisible();
+});
+
+test('leaving an unsaved kit asks first, and Keep editing keeps the draft', async ({ page }) => {
   await openApp(page, { path: '/kits/edit', tier: 'premium' });
   await chooseSound(page, 'Ghost', 'Percussion Shaker');
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Enter a name.')).toBeVisible();
-
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
+
   await expect(getButton(page, 'Ghost')).toContainText('Shaker');
 });

@@ -49,18 +49,27 @@ test('the volume slider lowers the running click', async ({ page }) => {
     .toBeLessThan(normalClick.peak / 2);
 });
 
-test('the latency offset is set while a test beat plays, which ends on leaving', async ({
-  page,
-}) => {
-  await installAudioProbe(page);
-  await openApp(page, { path: '/settings' });
-  await getButton(page, 'Latency offset').click();
-  await getButton(page, 'Play a test beat').click();
-  await waitForOnsets(page, 1);
-  await page.getByRole('slider', { name: 'Offset' }).click();
-  await getButton(page, 'Increase: Offset').click();
+test.describe('while the latency test beat plays', () => {
+  test.beforeEach(async ({ page }) => {
+    await installAudioProbe(page);
+    await openApp(page, { path: '/settings' });
+    await getButton(page, 'Latency offset').click();
+    await getButton(page, 'Play a test beat').click();
+    await waitForOnsets(page, 1);
+  });
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Latency offset 205 ms').click();
-  await expect(getButton(page, 'Play a test beat')).toBeVisible();
+  test('the offset can be set', async ({ page }) => {
+    await page.getByRole('slider', { name: 'Offset' }).click();
+    await getButton(page, 'Increase: Offset').click();
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Latency offset 205 ms')).toBeVisible();
+  });
+
+  test('leaving the screen stops the beat', async ({ page }) => {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Latency offset').click();
+
+    await expect(getButton(page, 'Play a test beat')).toBeVisible();
+  });
 });

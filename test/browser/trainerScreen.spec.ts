@@ -43,23 +43,40 @@ test.describe('with premium', () => {
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
   });
 
-  test('Pause keeps the progress, Resume continues it and Reset clears it', async ({ page }) => {
-    const readPercent = async () =>
+  test.describe('after a pause', () => {
+    const readPercent = async (page) =>
       Number(await page.getByRole('progressbar').getAttribute('aria-valuenow'));
-    await fillFields(page, { Minutes: '1' });
-    await getButton(page, 'Start').click();
-    await expect.poll(readPercent).toBeGreaterThan(0);
 
-    await getButton(page, 'Pause').click();
-    const pausedPercent = await readPercent();
-    await getButton(page, 'Resume').click();
-    await getButton(page, 'Pause').click();
-    expect(pausedPercent).toBeGreaterThan(0);
-    expect(await readPercent()).toBeGreaterThanOrEqual(pausedPercent);
+    test.beforeEach(async ({ page }) => {
+      await fillFields(page, { Minutes: '1' });
+      await getButton(page, 'Start').click();
+      await expect.poll(() => readPercent(page)).toBeGreaterThan(0);
+      await getButton(page, 'Pause').click();
+      await getButton(page, 'Resume').waitFor();
+    });
 
-    await getButton(page, 'Reset').click();
-    await expect.poll(readPercent).toBe(0);
-    await expect(getButton(page, 'Start')).toBeVisible();
+    test('the progress is kept', async ({ page }) => {
+      expect(await readPercent(page)).toBeGreaterThan(0);
+    });
+
+    test('Resume advances from the paused progress', async ({ page }) => {
+      const pausedPercent = await readPercent(page);
+      await getButton(page, 'Resume').click();
+
+      // A restart would first change the progress to a lower value.
+      await expect(page.getByRole('progressbar')).not.toHaveAttribute(
+        'aria-valuenow',
+        String(pausedPercent),
+      );
+      expect(await readPercent(page)).toBeGreaterThan(pausedPercent);
+    });
+
+    test('Reset returns to the start', async ({ page }) => {
+      await getButton(page, 'Reset').click();
+
+      await expect.poll(() => readPercent(page)).toBe(0);
+      await expect(getButton(page, 'Start')).toBeVisible();
+    });
   });
 
   test('a half-typed tempo does not reach the running click', async ({ page }) => {
@@ -83,10 +100,15 @@ test.describe('with premium', () => {
     await expect(getButton(page, 'To 100 BPM')).toBeHidden();
   });
 
-  test('an invalid value gets a message at its field', async ({ page }) => {
-    await fillFields(page, { Minutes: '90', 'Target BPM': '80' });
+  test('a value out of range gets a message at its field', async ({ page }) => {
+    await fillFields(page, { Minutes: '90' });
 
     await expect(page.getByText('Range 1–60')).toBeVisible();
+  });
+
+  test('a target equal to the start is refused', async ({ page }) => {
+    await fillFields(page, { 'Target BPM': '80' });
+
     await expect(page.getByText('Choose a target above or below the start.')).toBeVisible();
     await expect(getButton(page, 'Start')).toBeDisabled();
   });
