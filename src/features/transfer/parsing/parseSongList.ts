@@ -1,8 +1,8 @@
 import { LIBRARY_CAPACITY } from '@/shared/library/limits';
 
 import { isSectionLabel } from './keywords';
-import { parseTable, type Table } from './parseTable';
 import { isEmptyLine, parseLineList } from './parseLineList';
+import { parseTable, type Table } from './parseTable';
 import { parseTableRows } from './parseTableRows';
 import { isHeadingRow, type SongRow } from './song';
 import { assertSizeWithinLimit, MAX_LIST_MEGABYTES } from '../sizeLimits';
