@@ -1,5 +1,5 @@
 import type { PreviewNote } from '@/features/playback';
-import { GHOST_GAIN, type KitSounds, type SoundRef, type SoundRole } from '@/shared/music/kits';
+import { getRoleGain, type KitSounds, type SoundRef, type SoundRole } from '@/shared/music/kits';
 
 /** One bar of 4/4 in eighths, ending on the fourth beat. */
 const PREVIEW_BAR: SoundRole[] = [
@@ -12,10 +12,6 @@ const PREVIEW_BAR: SoundRole[] = [
   'normal',
 ];
 const PREVIEW_INTERVAL_SEC = 0.22;
-
-export function getRoleGain(role: SoundRole): number {
-  return role === 'ghost' ? GHOST_GAIN : 1;
-}
 
 /** Returns `sound` at the gain that it has when it plays as `role`. */
 export function createPreviewNote(sound: SoundRef, role: SoundRole, offsetSec = 0): PreviewNote {

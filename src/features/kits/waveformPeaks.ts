@@ -1,7 +1,6 @@
-import { SOUND_ROLES } from '@/shared/music/kits';
+import { SOUND_ROLES, getRoleGain } from '@/shared/music/kits';
 
 import { KIT_RECIPES, type BuiltInSound, type BuiltInSounds } from './builtInKits';
-import { getRoleGain } from './previewNotes';
 import { loadSamples } from './sounds/loadSamples';
 import { getPeak } from './sounds/synthesizeSound';
 

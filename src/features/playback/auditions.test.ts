@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { DEFAULT_CLICK_SETTINGS } from '@/shared/music/clickSettings';
 import { DEFAULT_TRAINER_CONFIG } from '@/shared/music/trainerConfig';
 
-import { labelledSoundBank } from '../../../test/doubles/labelledSoundBank';
 import { createTestPlayback, startTestPlayback } from '../../../test/doubles/testPlayback';
 import { listLabels, listOffsetsMs } from '../../../test/support/playedSounds';
 
@@ -11,7 +10,7 @@ describe('an audition', () => {
   const click = { ...DEFAULT_CLICK_SETTINGS, bpm: 60, kitId: 'wood' };
 
   async function startAudition(playback) {
-    playback.playAudition({ click });
+    playback.playAudition(click);
     await expect.poll(() => playback.getState().status, { interval: 1 }).toBe('playing');
   }
 
@@ -35,11 +34,11 @@ describe('an audition', () => {
     expect(listLabels(context)).toEqual(['classic accent', 'wood accent', 'wood normal']);
   });
 
-  test('takes new sounds without restarting', async () => {
+  test('takes a new kit without restarting', async () => {
     const { playback, context } = await createTestPlayback();
     await startAudition(playback);
     context.advanceTime(0.5);
-    playback.playAudition({ click, sounds: labelledSoundBank.resolveKit('drum') });
+    playback.playAudition({ ...click, kitId: 'drum' });
     context.advanceTime(1);
     expect(listLabels(context)).toEqual(['wood accent', 'drum normal']);
   });

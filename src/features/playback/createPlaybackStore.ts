@@ -8,6 +8,7 @@ import {
 import { changeTimeSignature } from '@/shared/music/meter';
 import { clampBpm } from '@/shared/music/tempo';
 import type { TrainerConfig } from '@/shared/music/trainerConfig';
+import type { Preset } from '@/shared/records/records';
 import { loadState, persistState } from '@/shared/storage/persistedState';
 
 import { PERSISTED_CLICK, PERSISTED_PRACTICE } from './persistedPlayback';
@@ -74,6 +75,22 @@ export async function createPlaybackStore(services: PlaybackServices): Promise<P
     };
   }
 
+  function loadPreset(preset: Preset): void {
+    const { trainer, activePreset } = store.getState();
+    const config = premium.getState().isPremium ? preset.trainer : null;
+    applyEdit({ ...createSection(pickClickSettings(preset), config), activePreset: preset });
+    // A song's own trainer is expected to end with that song.
+    if (trainer && !config && !activePreset?.trainer) {
+      showNotice({ messageKey: 'playback.trainerEndedBySong' });
+    }
+  }
+
+  function disarmTrainer(): void {
+    const { click, activePreset } = store.getState();
+    const bpm = activePreset?.trainer ? activePreset.bpm : click.bpm;
+    applyEdit({ trainer: null, click: { ...click, bpm } });
+  }
+
   settings.subscribe((current, previous) => {
     if (current.volumePercent !== previous.volumePercent) applyEdit();
   });
@@ -97,15 +114,12 @@ export async function createPlaybackStore(services: PlaybackServices): Promise<P
     updatePractice(changes) {
       applyEdit({ practice: { ...store.getState().practice, ...changes } });
     },
-    loadPreset(preset) {
-      const config = premium.getState().isPremium ? preset.trainer : null;
-      applyEdit({ ...createSection(pickClickSettings(preset), config), activePreset: preset });
-    },
+    loadPreset,
     setActivePreset: (activePreset) => store.setState({ activePreset }),
     armTrainer(config) {
       if (premium.getState().isPremium) applyEdit(createSection(store.getState().click, config));
     },
-    disarmTrainer: () => applyEdit({ trainer: null }),
+    disarmTrainer,
     playAudition(audition) {
       if (store.getState().audition) applyEdit({ audition });
       else void startTransport(audition);

@@ -21,9 +21,9 @@ export function createProgram(
 ): Program {
   const { audition } = state;
   const { sectionId, click, trainer, practice } = audition
-    ? { ...AUDITION_DEFAULTS, click: audition.click }
+    ? { ...AUDITION_DEFAULTS, click: audition }
     : state;
-  const kitSounds = audition?.sounds ?? soundBank.resolveKit(click.kitId);
+  const kitSounds = soundBank.resolveKit(click.kitId);
   return {
     sectionId,
     click,

@@ -2,10 +2,4 @@ export { audioBackend } from './audio/audioBackend';
 export { createPlaybackStore } from './createPlaybackStore';
 export type { AudioSession, SoundBank } from './playbackServices';
 export { PlaybackContext, usePlayback, usePlaybackState } from './playbackStore';
-export type {
-  Audition,
-  BeatEvent,
-  PlaybackState,
-  PlaybackStore,
-  PreviewNote,
-} from './playbackStore';
+export type { BeatEvent, PlaybackState, PlaybackStore, PreviewNote } from './playbackStore';

@@ -1,5 +1,5 @@
 import type { BeatLevel, ClickSettings } from '@/shared/music/clickSettings';
-import type { KitSounds, SoundRef } from '@/shared/music/kits';
+import type { SoundRef } from '@/shared/music/kits';
 import type { PracticeConfig } from '@/shared/music/practiceConfig';
 import type { TrainerConfig } from '@/shared/music/trainerConfig';
 import type { RampPosition } from '@/shared/music/trainerRamp';
@@ -27,13 +27,6 @@ export interface TrainerRun extends RampPosition {
   config: TrainerConfig;
 }
 
-/** Settings that play in place of the working click, without trainer or practice tools. */
-export interface Audition {
-  click: ClickSettings;
-  /** The sounds of an unsaved kit. They replace `click.kitId`. */
-  sounds?: KitSounds;
-}
-
 export interface PreviewNote {
   sound: SoundRef;
   offsetSec: number;
@@ -52,10 +45,11 @@ export interface PlaybackState {
   trainer: TrainerRun | null;
   /** Persisted. */
   practice: PracticeConfig;
-  audition: Audition | null;
-  /** The current bar since Start, from 1. It is 0 during the count-in, and is kept after Stop. */
+  /** Settings that play in place of the working click, without trainer or practice tools. */
+  audition: ClickSettings | null;
+  /** The current bar, from 1 at Start and at a new song or ramp. 0 during the count-in. */
   barNumber: number;
-  /** Whole seconds played since Start, without the count-in. Kept after Stop. */
+  /** Whole seconds played since bar 1. Like `barNumber`, it is kept after Stop. */
   elapsedSec: number;
 }
 
@@ -74,10 +68,10 @@ export interface PlaybackStore extends ReadonlyStore<PlaybackState> {
   setActivePreset: (preset: Preset | null) => void;
   /** Arms the trainer at the start of its ramp. Does nothing on the free tier. */
   armTrainer: (config: TrainerConfig) => void;
-  /** The click continues at its current tempo. */
+  /** The click continues: at the song's tempo if it has a trainer, otherwise at the current one. */
   disarmTrainer: () => void;
   /** Starts an audition, or edits the running one. */
-  playAudition: (audition: Audition) => void;
+  playAudition: (audition: ClickSettings) => void;
   /** Stops a running audition. Does nothing while the working click plays. */
   stopAudition: () => void;
   /** Plays one-off sounds without disturbing a running click. */

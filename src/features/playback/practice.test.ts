@@ -1,5 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { DEFAULT_CLICK_SETTINGS } from '@/shared/music/clickSettings';
+
 import { startTestPlayback } from '../../../test/doubles/testPlayback';
 import { listLabels, listOffsetsMs } from '../../../test/support/playedSounds';
 
@@ -91,4 +93,37 @@ test('playback continues when the limit is removed in the last bar', async () =>
   playback.updatePractice({ autoStopMode: 'off' });
   context.advanceTime(1);
   expect(listOffsetsMs(context)).toEqual([0, 500, 1000, 1500, 2000, 2500]);
+});
+
+test('a count-in accents the groups of the bar', async () => {
+  const accents = ['normal', 'ghost', 'accent', 'mute'];
+  const { playback, context } = await startTestPlayback(
+    { accents },
+    { countInEnabled: true, countInBars: 2 },
+  );
+  context.advanceTime(1.75);
+  const levels = [];
+  playback.subscribeToBeats(({ level }) => levels.push(level));
+  context.advanceTime(2);
+  expect(levels).toEqual(['accent', 'normal', 'accent', 'normal']);
+});
+
+test('a new song starts the cycle of silent bars again', async () => {
+  const practice = { silentBarsEnabled: true, playBars: 1, restBars: 1 };
+  const { playback, context } = await startTestPlayback({}, practice);
+  context.advanceTime(1);
+  playback.loadPreset({ ...DEFAULT_CLICK_SETTINGS, trainer: null });
+  context.advanceTime(4.9);
+  expect(listOffsetsMs(context).slice(4)).toEqual([2000, 2500, 3000, 3500]);
+});
+
+test('a song loaded in the last bar before an automatic stop plays its own bars', async () => {
+  const { playback, context } = await startTestPlayback(
+    {},
+    { autoStopMode: 'bars', stopAfterBars: 2 },
+  );
+  context.advanceTime(3);
+  playback.loadPreset({ ...DEFAULT_CLICK_SETTINGS, trainer: null });
+  context.advanceTime(10);
+  expect(context.listPlayedSounds()).toHaveLength(8 + 8);
 });

@@ -139,3 +139,16 @@ test('the free tier cannot arm the trainer', async () => {
   playback.armTrainer(SMOOTH);
   expect(playback.getState().trainer).toBeNull();
 });
+
+test("disarming a song's trainer returns to the song's tempo", async () => {
+  const { playback } = await createTestPlayback();
+  playback.loadPreset({ ...DEFAULT_CLICK_SETTINGS, bpm: 148, trainer: SMOOTH });
+  playback.disarmTrainer();
+  expect(playback.getState().click.bpm).toBe(148);
+});
+
+test('loading a song that ends the trainer notifies the user', async () => {
+  const { playback, notices } = await startTrainer(SMOOTH);
+  playback.loadPreset({ ...DEFAULT_CLICK_SETTINGS, trainer: null });
+  expect(notices).toEqual([{ messageKey: 'playback.trainerEndedBySong' }]);
+});

@@ -1,18 +1,20 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { ClickSettings } from '@/shared/music/clickSettings';
+
 import { createAudioOutput, RUNNING_LEAD_SEC } from './audio/audioOutput';
 import { createProgram } from './createProgram';
 import { getFirstBarNumber } from './plan/practiceRules';
 import { getProgress, hasVisibleChange, type EngineState, type Playhead } from './playbackProgress';
 import { startPlaybackRun, type PlaybackRun } from './playbackRun';
 import type { PlaybackServices } from './playbackServices';
-import type { Audition, BeatEvent, PreviewNote } from './playbackStore';
+import type { BeatEvent, PreviewNote } from './playbackStore';
 import { schedulePreview } from './schedulePreview';
 
 /** Starts and stops the sound, and updates the store's `status` and progress fields. */
 export interface Transport {
   /** Starts `audition`, or the working click when it is null, in place of whatever is playing. */
-  startTransport: (audition: Audition | null) => Promise<void>;
+  startTransport: (audition: ClickSettings | null) => Promise<void>;
   stopTransport: () => void;
   /** Writes `changes` to the store, and plans again if playing. */
   applyEdit: (changes?: Partial<EngineState>) => void;
@@ -64,7 +66,7 @@ export function createTransport(
     services.reportError(error);
   }
 
-  async function startTransport(audition: Audition | null): Promise<void> {
+  async function startTransport(audition: ClickSettings | null): Promise<void> {
     const state = endRun();
     const startRequestId = requestId;
     const counters = { barNumber: Math.max(0, getFirstBarNumber(state.practice)), elapsedSec: 0 };

@@ -13,7 +13,7 @@ import { Section } from '@/components/Section';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import { useWindowLayout } from '@/components/useWindowLayout';
-import { usePlayback, usePlaybackState, type Audition } from '@/features/playback';
+import { usePlayback, usePlaybackState } from '@/features/playback';
 import { DEFAULT_CLICK_SETTINGS } from '@/shared/music/clickSettings';
 import { LATENCY_OFFSET_MS_RANGE } from '@/shared/settings/settings';
 import { useSettings, useSettingsState } from '@/shared/settings/settingsStore';
@@ -24,7 +24,7 @@ import { LatencyLight } from './LatencyLight';
 const OFFSET_STEP_MS = 5;
 
 /** At 60 BPM the largest offset is under half a beat, so a blink cannot match the wrong click. */
-const TEST_BEAT: Audition = { click: { ...DEFAULT_CLICK_SETTINGS, bpm: 60 } };
+const TEST_BEAT = { ...DEFAULT_CLICK_SETTINGS, bpm: 60 };
 
 export function LatencyScreen(): ReactNode {
   const { t } = useTranslation();

@@ -17,6 +17,10 @@ export type SoundRole = (typeof SOUND_ROLES)[number];
 /** Gain of ghost beats and subdivision ticks, applied at playback. */
 export const GHOST_GAIN = 0.35;
 
+export function getRoleGain(role: SoundRole): number {
+  return role === 'ghost' ? GHOST_GAIN : 1;
+}
+
 export interface SoundRef {
   kitId: string;
   role: SoundRole;

@@ -1,4 +1,5 @@
 import {
+  MIN_SWING,
   TEMPO_UNITS,
   type BeatLevel,
   type ClickSettings,
@@ -33,6 +34,10 @@ export function getBarDurationSec(bpm: number, meter: Meter): number {
 
 export function supportsSwing(subdivision: Subdivision): boolean {
   return subdivision === 'eighth' || subdivision === 'sixteenth';
+}
+
+export function isSwingAudible({ subdivision, swing }: ClickSettings): boolean {
+  return supportsSwing(subdivision) && swing > MIN_SWING;
 }
 
 export function formatTimeSignature({ beatsPerBar, beatUnit }: TimeSignature): string {

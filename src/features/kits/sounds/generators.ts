@@ -45,10 +45,10 @@ export function generateNoise(
   sampleRate: number,
 ): Float32Array {
   // A band-pass biquad with unit gain at its centre, in transposed direct form II.
-  const centre = getRadiansPerFrame(hz, sampleRate);
-  const alpha = Math.sin(centre) / (2 * q);
+  const centerRadiansPerFrame = getRadiansPerFrame(hz, sampleRate);
+  const alpha = Math.sin(centerRadiansPerFrame) / (2 * q);
   const b0 = alpha / (1 + alpha);
-  const a1 = (-2 * Math.cos(centre)) / (1 + alpha);
+  const a1 = (-2 * Math.cos(centerRadiansPerFrame)) / (1 + alpha);
   const a2 = (1 - alpha) / (1 + alpha);
 
   const samples = new Float32Array(frameCount);

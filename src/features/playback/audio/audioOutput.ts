@@ -1,5 +1,7 @@
 import type { AudioContext } from 'react-native-audio-api';
 
+import { createTaskQueue } from '@/shared/storage/taskQueue';
+
 import { createSourcePool, type SourcePool } from './sourcePool';
 import type { PlaybackServices } from '../playbackServices';
 
@@ -54,7 +56,7 @@ export function createAudioOutput(services: PlaybackServices): AudioOutput {
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let isOpenRequested = false;
   // The native resume() and suspend() run on a thread pool, so overlapping calls could swap order.
-  let lastTransition: Promise<unknown> = Promise.resolve();
+  const enqueueTransition = createTaskQueue();
 
   async function activateOutput(): Promise<OpenOutput> {
     await audioSession.activateSession();
@@ -81,7 +83,7 @@ export function createAudioOutput(services: PlaybackServices): AudioOutput {
     clearIdleTimer();
     if (!isOpenRequested) return;
     isOpenRequested = false;
-    lastTransition = lastTransition.then(deactivateOutput).catch(reportError);
+    enqueueTransition(deactivateOutput).catch(reportError);
   }
 
   // Android freezes the idle timer in the background.
@@ -93,9 +95,7 @@ export function createAudioOutput(services: PlaybackServices): AudioOutput {
     openOutput() {
       clearIdleTimer();
       isOpenRequested = true;
-      const opening = lastTransition.then(activateOutput);
-      lastTransition = Promise.allSettled([opening]);
-      return opening;
+      return enqueueTransition(activateOutput);
     },
     closeOutput,
     closeOutputWhenIdle(busySec = 0) {

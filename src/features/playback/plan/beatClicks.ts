@@ -1,11 +1,11 @@
 import type { BeatLevel, ClickSettings } from '@/shared/music/clickSettings';
-import { GHOST_GAIN } from '@/shared/music/kits';
+import { getRoleGain } from '@/shared/music/kits';
 import { CLICKS_PER_BEAT, supportsSwing } from '@/shared/music/meter';
 
 import { getTimeAtPosition, type PlannedBeat } from './planner';
 import { isCountInBar, isDroppedBeat, isInSilentBar } from './practiceRules';
 
-/** The gain of a count-in bar's beats after the first, so that its bars can be counted. */
+/** The gain of a count-in's unaccented beats, so that its bars can be counted. */
 const COUNT_IN_WEAK_GAIN = 0.6;
 
 export interface PlannedClick {
@@ -14,10 +14,11 @@ export interface PlannedClick {
   gain: number;
 }
 
-/** A count-in plays every beat, whatever the accent pattern. */
+/** A count-in plays every beat, and accents beat 1 and the bar's own accents. */
 export function getBeatLevel({ program, barNumber, beatIndex }: PlannedBeat): BeatLevel {
-  if (isCountInBar(barNumber)) return beatIndex === 0 ? 'accent' : 'normal';
-  return program.click.accents[beatIndex] ?? 'normal';
+  const level = program.click.accents[beatIndex] ?? 'normal';
+  if (!isCountInBar(barNumber)) return level;
+  return beatIndex === 0 || level === 'accent' ? 'accent' : 'normal';
 }
 
 /** Returns a click's offset in its beat, from 0 to 1. Swing delays the second click of a pair. */
@@ -44,7 +45,7 @@ export function listBeatClicks(beat: PlannedBeat): PlannedClick[] {
     return {
       timeSec: getTimeAtPosition(beat.anchor, position),
       samples: sounds[role],
-      gain: masterGain * (role === 'ghost' ? GHOST_GAIN : 1),
+      gain: masterGain * getRoleGain(role),
     };
   });
 }

@@ -26,7 +26,7 @@ export interface PlannedBeat {
   /** Counts beats since Start, from 0. */
   sequenceNumber: number;
   beatIndex: number;
-  /** Counts bars from 1. Count-in bars have numbers up to 0. */
+  /** Counts the section's bars from 1. Count-in bars have numbers up to 0. */
   barNumber: number;
   /** The start of bar 1, or null during the count-in. */
   originSec: number | null;
@@ -92,10 +92,13 @@ export function planNextBeat(previous: PlannedBeat, requested: Program): Planned
   if (beatIndex > 0) return { ...previous, startSec, sequenceNumber, beatIndex };
 
   const elapsedSec = startSec - (previous.originSec ?? startSec);
-  if (isAutoStopDue(requested.practice, previous.barNumber, elapsedSec)) return null;
+  const startsSection = requested.sectionId !== previous.program.sectionId;
+  if (!startsSection && isAutoStopDue(requested.practice, previous.barNumber, elapsedSec))
+    return null;
 
   const program = applyRampTempo({ ...requested, trainer: advanceTrainer(previous, requested) });
-  const barNumber = previous.barNumber + 1;
+  // A new section counts from bar 1, after what remains of the count-in.
+  const barNumber = startsSection && !isCountInBar(previous.barNumber) ? 1 : previous.barNumber + 1;
   return {
     program,
     anchor: selectAnchor(previous.anchor, createAnchor(program, startSec, sequenceNumber)),

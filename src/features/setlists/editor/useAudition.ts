@@ -14,13 +14,13 @@ export function useAudition(click: ClickSettings): DraftAudition {
   const isPlaying = usePlaybackState((state) => state.audition !== null);
 
   useEffect(() => {
-    if (playback.getState().audition) playback.playAudition({ click });
+    if (playback.getState().audition) playback.playAudition(click);
   }, [click, playback]);
 
   useEffect(() => playback.stopAudition, [playback]);
 
   return {
     isPlaying,
-    toggleAudition: () => (isPlaying ? playback.stopAudition() : playback.playAudition({ click })),
+    toggleAudition: () => (isPlaying ? playback.stopAudition() : playback.playAudition(click)),
   };
 }
