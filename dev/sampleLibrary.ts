@@ -1,14 +1,13 @@
 import type { PresetDraft, RecordDraft } from '@/shared/library/libraryStore';
-import { DEFAULT_CLICK_SETTINGS, type BeatLevel } from '@/shared/music/clickSettings';
+import { getGroupingAccents } from '@/shared/music/accents';
+import { DEFAULT_CLICK_SETTINGS } from '@/shared/music/clickSettings';
 import { DEFAULT_TRAINER_CONFIG } from '@/shared/music/trainerConfig';
 
 type SampleSong = Pick<PresetDraft, 'name' | 'bpm'> & Partial<PresetDraft>;
 
 /** A bar with an accent on the first beat of each group. */
 function createBar(...groupSizes: number[]): Pick<PresetDraft, 'beatsPerBar' | 'accents'> {
-  const accents = groupSizes.flatMap((length) =>
-    Array.from({ length }, (_, index): BeatLevel => (index === 0 ? 'accent' : 'normal')),
-  );
+  const accents = getGroupingAccents(groupSizes.join('+'));
   return { beatsPerBar: accents.length, accents };
 }
 

@@ -25,19 +25,40 @@ test('a song written in the editor survives a restart and loads with a tap', asy
   await expect(getButton(page, 'Beat 3, ghost')).toBeVisible();
 });
 
-test('an empty or 61-character name gets a message at the field', async ({ page }) => {
-  await openApp(page);
-  await getButton(page, 'Save as preset').click();
-  const dialog = page.getByRole('dialog');
+for (const [description, name, expectedMessage] of [
+  ['an empty name', '   ', 'Enter a name.'],
+  ['a 61-character name', 'a'.repeat(61), 'Use 60 characters or fewer.'],
+]) {
+  test(`${description} gets a message at the field`, async ({ page }) => {
+    await openApp(page);
+    await getButton(page, 'Save as preset').click();
+    await enterName(page, name);
+    await getButton(page.getByRole('dialog'), 'Save').click();
+    await expect(page.getByRole('dialog').getByText(expectedMessage)).toBeVisible();
+    expect(await readStoredPresets(page)).toEqual([]);
+  });
+}
 
-  await enterName(page, '   ');
-  await getButton(dialog, 'Save').click();
-  await expect(dialog.getByText('Enter a name.')).toBeVisible();
+test('a long setlist opens with the loaded song in view', async ({ page }) => {
+  await seedSetlist(
+    page,
+    Array.from({ length: 60 }, (_, index) => `Song ${index}`),
+  );
+  await openApp(page, { path: '/setlists/gig' });
+  await page.getByRole('textbox', { name: 'Search songs' }).fill('45');
+  for (const name of ['Song 45', 'Song 45', 'Open setlist']) await getButton(page, name).click();
+  await expect(page.getByRole('button', { name: /Loaded$/ })).toBeInViewport();
+});
 
-  await enterName(page, 'a'.repeat(61));
-  await getButton(dialog, 'Save').click();
-  await expect(dialog.getByText('Use 60 characters or fewer.')).toBeVisible();
-  expect(await readStoredPresets(page)).toEqual([]);
+test('the second tap of a double tap on a menu item does not reach the list', async ({ page }) => {
+  await seedSetlist(
+    page,
+    Array.from({ length: 12 }, (_, index) => `Song ${index}`),
+  );
+  await openApp(page, { path: '/setlists/gig' });
+  await getButton(page, 'Options for Song 0').click();
+  await getButton(page, 'Move down').dblclick();
+  await expect(getButton(page, 'Options for').first()).toHaveAccessibleName('Options for Song 1');
 });
 
 test('the editor plays its draft at the unsaved tempo', async ({ page }) => {
@@ -54,7 +75,10 @@ test('the editor plays its draft at the unsaved tempo', async ({ page }) => {
 });
 
 test('a search in a scrolled setlist shows its first match', async ({ page }) => {
-  const songNames = Array.from({ length: 40 }, (_, index) => `${index % 2 ? 'Reel' : 'Jig'} ${10 + index}`);
+  const songNames = Array.from(
+    { length: 40 },
+    (_, index) => `${index % 2 ? 'Reel' : 'Jig'} ${10 + index}`,
+  );
   await seedSetlist(page, songNames);
   await openApp(page, { path: '/setlists/gig' });
   await getButton(page, 'Jig 30').scrollIntoViewIfNeeded();

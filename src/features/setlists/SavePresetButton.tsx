@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { usePlayback } from '@/features/playback';
+import { usePlayback, usePlaybackState } from '@/features/playback';
 import { useGuardedWrite } from '@/features/premium';
 import { useLibrary, useLibraryState, type PresetDraft } from '@/shared/library/libraryStore';
 import { createThemedStyles } from '@/shared/theme/theme';
@@ -46,11 +46,14 @@ function SavePresetDialog({ onClose }: { onClose: () => void }): ReactNode {
   const setlists = useLibraryState((state) => state.setlists);
   const isLocked = useIsAddingLocked('preset');
 
-  const [{ click, trainer, activePreset }] = useState(playback.getState);
+  const workingClick = usePlaybackState((state) => state.click);
+  const trainer = usePlaybackState((state) => state.trainer?.config ?? null);
+  // During a ramp the tempo is only passing through, and the target is the song's tempo.
+  const click = { ...workingClick, bpm: trainer?.targetBpm ?? workingClick.bpm };
   // The ids last as long as the dialog, so that a repeated Save writes the same records.
   const [presetId] = useState(library.createRecordId);
   const [firstSetlistId] = useState(library.createRecordId);
-  const [selectedId, setSelectedId] = useState(activePreset?.setlistId);
+  const [selectedId, setSelectedId] = useState(() => playback.getState().activePreset?.setlistId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const storedSetlist = setlists.find(({ id }) => id === selectedId) ?? setlists[0];
@@ -70,13 +73,13 @@ function SavePresetDialog({ onClose }: { onClose: () => void }): ReactNode {
       setlistId: setlist.id,
       name,
       ...click,
-      trainer: trainer?.config ?? null,
+      trainer,
     };
     const drafts = storedSetlist ? [draft] : [setlist, draft];
     if (!(await runGuardedWrite(() => library.saveRecords(drafts)))) return;
 
     playback.setActivePreset(library.findRecord(draft) ?? null);
-    // The song strip shows the result, and a toast would cover it.
+    // The song strip shows the result, so there is no toast.
     AccessibilityInfo.announceForAccessibility(t('songs.added', { name }));
     onClose();
   }

@@ -25,6 +25,7 @@ import { SongMenu, type SongMenuStep } from './SongMenu';
 import { SongRow } from './SongRow';
 import { usePresets } from './usePresets';
 import { useRecordMenu } from './useRecordMenu';
+import { useSongPosition } from './useSongPosition';
 
 export function SetlistDetailScreen({
   route,
@@ -36,6 +37,7 @@ export function SetlistDetailScreen({
   const isLoaded = useLibraryState((state) => state.isLoaded);
   const setlist = useLibraryState((state) => state.setlists.find(({ id }) => id === setlistId));
   const presets = usePresets(setlistId);
+  const songPosition = useSongPosition();
   const songCountText = useSongCountText(setlistId);
   const isLocked = useIsAddingLocked('preset');
   const [setlistMenu, openSetlistMenu] = useRecordMenu<Setlist, SetlistMenuStep>();
@@ -99,6 +101,7 @@ export function SetlistDetailScreen({
         ) : (
           <SearchableRecordList
             records={presets}
+            initialIndex={songPosition?.setlist.id === setlistId ? songPosition.index : 0}
             searchLabel={t('songs.search')}
             RowComponent={SongRow}
             onOpenMenu={openSongMenu}

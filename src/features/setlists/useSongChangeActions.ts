@@ -18,10 +18,10 @@ export function useSongChangeActions(preset: Preset): SheetAction[] {
   const playback = usePlayback();
   const runGuardedWrite = useGuardedWrite();
   const { showNotice } = useNotices();
-  const isChanged = usePlaybackState((state) => findSongChanges(state) !== null);
+  const isChanged = usePlaybackState((state) => findSongChanges(preset, state) !== null);
 
   async function updateSong(): Promise<void> {
-    const updatedPreset = { ...preset, ...findSongChanges(playback.getState()) };
+    const updatedPreset = { ...preset, ...findSongChanges(preset, playback.getState()) };
     if (!(await runGuardedWrite(() => library.saveRecords([updatedPreset])))) return;
 
     // Next may have loaded another song during the write.

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n/useFormat';
-import { MIN_SWING, type ClickSettings } from '@/shared/music/clickSettings';
-import { formatTimeSignature, supportsSwing } from '@/shared/music/meter';
+import { type ClickSettings } from '@/shared/music/clickSettings';
+import { formatTimeSignature, isSwingAudible } from '@/shared/music/meter';
 
 interface SongSummary {
   /** For example "4/4 · Eighth · Swing 58%". */
@@ -16,11 +16,15 @@ export function useSongSummary(click: ClickSettings, hasTrainer: boolean): SongS
   const { formatBpm, formatPercent } = useFormat();
 
   const parts = [formatTimeSignature(click), t(`music.subdivisions.${click.subdivision}`)];
-  if (supportsSwing(click.subdivision) && click.swing > MIN_SWING) {
+  if (isSwingAudible(click)) {
     parts.push(t('songs.swing', { percent: formatPercent(click.swing) }));
   }
   if (hasTrainer) parts.push(t('songs.trainer'));
 
-  const tempo = t('music.bpmValue', { bpm: formatBpm(click.bpm) });
+  const bpmText = t('music.bpmValue', { bpm: formatBpm(click.bpm) });
+  const tempo =
+    click.tempoUnit === 'quarter'
+      ? bpmText
+      : `${bpmText} (${t(`music.tempoUnits.${click.tempoUnit}`)})`;
   return { feel: parts.join(' · '), tempoAndFeel: [tempo, ...parts].join(' · ') };
 }

@@ -47,7 +47,7 @@ export function EditorFrame({
         variant="secondary"
         size="regular"
         onPress={toggleAudition}
-        style={styles.playButton}
+        style={[styles.button, !hasButtonsInHeader && styles.playInFooter]}
       />
       <Button
         label={t('common.save')}
@@ -55,7 +55,7 @@ export function EditorFrame({
         locked={isSaveLocked}
         busy={isSaving}
         onPress={onSave}
-        style={styles.saveButton}
+        style={[styles.button, !hasButtonsInHeader && styles.saveInFooter]}
       />
     </View>
   );
@@ -90,6 +90,8 @@ export function EditorFrame({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  playButton: { flexGrow: 1, minWidth: 112 },
-  saveButton: { flexGrow: 6, minWidth: 112 },
+  button: { minWidth: 112 },
+  // In the header, Yoga would widen the row of growing buttons until it displaced the title.
+  playInFooter: { flexGrow: 1 },
+  saveInFooter: { flexGrow: 6 },
 });

@@ -25,6 +25,7 @@ import { RADIUS, SPACING } from '@/shared/theme/tokens';
 import { filterByName } from './nameSearch';
 import { RecordCell, type RecordRowProps } from './RecordCell';
 import { useDragWindowSize } from './useDragWindowSize';
+import { useInitialScroll } from './useInitialScroll';
 
 const DRAG_ACTIVATION_DISTANCE = 4;
 /** Turns off the library's fade and zoom, since `RecordCell` outlines the dragged row. */
@@ -32,6 +33,8 @@ const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 
 export interface RecordListProps<Item> {
   records: readonly Item[];
+  /** The row to have in view when the list opens. */
+  initialIndex?: number;
   RowComponent: ComponentType<RecordRowProps<Item>>;
   onOpenMenu: (record: Item) => void;
 }
@@ -53,6 +56,7 @@ function getRowKey(record: { id: string }, index: number): string {
 /** A virtualised card of setlists or songs. Rows can be dragged unless `query` filters them. */
 export function ReorderableRecordList<Item extends Setlist | Preset>({
   records,
+  initialIndex = 0,
   query,
   RowComponent,
   onOpenMenu,
@@ -65,6 +69,7 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
   // The store changes only after the write, and a dropped row must not jump back meanwhile.
   const [orderedRecords, showMove] = useOptimistic(records, applyMove<Item>);
   const matches = useMemo(() => filterByName(orderedRecords, query), [orderedRecords, query]);
+  const scrollProps = useInitialScroll(listRef, initialIndex, matches.length);
   const canDrag = query === '' && records.length > 1;
   // Horizontal swipes are left to the navigator's back gesture.
   const panGesture = useMemo(
@@ -117,6 +122,7 @@ export function ReorderableRecordList<Item extends Setlist | Preset>({
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       {...windowProps}
+      {...scrollProps}
     />
   );
 }
