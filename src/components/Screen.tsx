@@ -9,6 +9,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/shared/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useWindowLayout } from './useWindowLayout';
 
 interface ScreenProps {
@@ -39,7 +40,9 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isShort } = useWindowLayout();
+  const { isShort, hasTwoPanes } = useWindowLayout();
+  // Above the keyboard, a phone in landscape has room for the field or the footer, but not both.
+  const isFooterHidden = useIsKeyboardVisible() && isShort && hasTwoPanes;
   const hasLargeTitle = title !== undefined && !isShort;
   const columnStyle = [styles.column, wide && styles.wideColumn];
 
@@ -92,7 +95,9 @@ export function Screen({
       ) : (
         <View style={[columnStyle, styles.content, styles.fill]}>{body}</View>
       )}
-      {Boolean(footer) && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+      {Boolean(footer) && !isFooterHidden && (
+        <View style={[columnStyle, styles.footer]}>{footer}</View>
+      )}
     </View>
   );
 }

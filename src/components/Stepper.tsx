@@ -2,15 +2,16 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormat } from '@/shared/i18n/useFormat';
 import { roundAndClampNumber, parseNumberEntry } from '@/shared/music/parseNumberEntry';
-import { createThemedStyles, useTheme } from '@/shared/theme/theme';
+import { createThemedStyles } from '@/shared/theme/theme';
 import { MIN_TARGET_SIZE, SPACING } from '@/shared/theme/tokens';
 
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
+import { NumberInput } from './NumberInput';
 import { Text, useTextStyle } from './Text';
 
 const VALUE_TEXT = {
@@ -56,7 +57,6 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { colors } = useTheme();
   const styles = useStyles();
   const valueStyle = useTextStyle(VALUE_TEXT);
   const [draft, setDraft] = useState<Draft | null>(null);
@@ -103,18 +103,13 @@ export function Stepper({
             onPress={() => stepValue(-step)}
           />
           {editable ? (
-            <TextInput
+            <NumberInput
               aria-label={label}
               aria-invalid={showsRange || error !== undefined}
               value={draft?.text ?? valueText}
               onChangeText={updateDraft}
               onBlur={finishDraft}
               inputMode={fractionDigits === 0 ? 'numeric' : 'decimal'}
-              enterKeyHint="done"
-              selectTextOnFocus
-              disableFullscreenUI
-              allowFontScaling={false}
-              selectionColor={colors.brass}
               style={[valueStyle, styles.value, styles.input]}
             />
           ) : (
@@ -146,7 +141,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
-  label: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  // With `flexShrink`, Yoga would squeeze the label instead of wrapping the row.
+  label: { flexGrow: 1, maxWidth: '100%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   value: { width: 72 },
   input: {

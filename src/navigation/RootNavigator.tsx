@@ -34,7 +34,8 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // Since iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ route, children }) => (
           <ScreenFrame routeName={route.name}>{children}</ScreenFrame>
         )}

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { TransportBar } from '@/features/metronome';
+import { usePlaybackState } from '@/features/playback';
 import { useServices } from '@/shared/services/appServices';
 
 import { CrashScreen } from './CrashScreen';
@@ -12,7 +13,7 @@ import type { RootStackParamList } from './routes';
 
 type RouteName = keyof RootStackParamList;
 
-const ROUTES_WITH_OWN_STOP: RouteName[] = ['Metronome', 'Stage', 'Trainer', 'Practice'];
+const ROUTES_WITH_OWN_STOP: RouteName[] = ['Metronome', 'Stage', 'Practice'];
 
 /** Gives every screen its error boundary, keyboard and safe-area insets, overlays and transport. */
 export function ScreenFrame({
@@ -20,6 +21,9 @@ export function ScreenFrame({
   children,
 }: PropsWithChildren<{ routeName: RouteName }>): ReactNode {
   const { diagnostics } = useServices();
+  const hasOwnStop = usePlaybackState(({ trainer }) =>
+    routeName === 'Trainer' ? trainer !== null : ROUTES_WITH_OWN_STOP.includes(routeName),
+  );
   return (
     <ErrorBoundary
       FallbackComponent={CrashScreen}
@@ -30,7 +34,7 @@ export function ScreenFrame({
         <OverlayHost>
           <SafeAreaView style={styles.fill}>
             {children}
-            {!ROUTES_WITH_OWN_STOP.includes(routeName) && <TransportBar />}
+            {!hasOwnStop && <TransportBar />}
           </SafeAreaView>
         </OverlayHost>
       </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, openApp, seedDocument, test } from './support/app';
+import { expect, getButton, openApp, seedDocument, setVisibility, test } from './support/app';
 import {
   freezeTimers,
   installAudioProbe,
@@ -34,18 +34,11 @@ async function expectClicks(page: Page, startSec: number, endSec: number, offset
   expectOnsetsAt(frames, sampleRate, offsetsSec);
 }
 
-async function hidePage(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
-}
-
 test('acceptance check 7: background playback', async ({ page }) => {
   test.slow();
   await startMetronome(page, { bpm: 60 });
   await waitForFirstClick(page);
-  await hidePage(page);
+  await setVisibility(page, 'hidden');
   await freezeTimers(page);
   const lockSec = await readAudioTimeSec(page);
   await expectClicks(page, lockSec, lockSec + 60, listGridTimes(60, 1));

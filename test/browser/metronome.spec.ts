@@ -120,18 +120,27 @@ test.describe('from a fresh install', () => {
     await expect(page.getByText('Next bar')).toBeHidden();
   });
 
-  test('the tempo, unit and grouping survive a restart, which never opens playing', async ({
-    page,
-  }) => {
+  test('the tempo, unit and grouping survive a restart', async ({ page }) => {
     await enterTempo(page, '72.5');
     await chooseInTimeFeel(page, '6/8', 'Dotted quarter note', '3+3');
-    await page.keyboard.press('Escape');
-    await getButton(page, 'Start').click();
     await page.reload();
     await expect(getReadout(page)).toHaveText('72.5');
     await expect(page.getByRole('img', { name: 'Dotted quarter note' })).toBeVisible();
     expect(await listChipLevels(page)).toBe('accent normal normal accent normal normal');
+  });
+
+  test('a restart never opens playing', async ({ page }) => {
+    await getButton(page, 'Start').click();
+    await expect(getButton(page, 'Stop')).toBeVisible();
+    await page.reload();
     await expect(getButton(page, 'Start')).toBeVisible();
+  });
+
+  test('a rotation keeps a tempo that is being typed', async ({ page }) => {
+    await getReadout(page).click();
+    await page.getByRole('textbox', { name: 'Tempo' }).fill('97');
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(getReadout(page)).toHaveText('97.0');
   });
 
   test('twelve chips wrap into two even rows', async ({ page }) => {

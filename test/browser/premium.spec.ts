@@ -1,4 +1,4 @@
-import { expect, getButton, openApp, test } from './support/app';
+import { expect, getButton, openApp, setVisibility, test } from './support/app';
 import { clickPanelControl } from './support/devPanel';
 
 const query = { panel: '' };
@@ -7,13 +7,6 @@ const getAd = (page) => page.getByText('Advertisement');
 const getBuyButton = (page) => getButton(page, 'Unlock for $4.99');
 const getHeavyHaptics = (page) => page.getByRole('radio', { name: 'Heavy' });
 const getLockBadges = (page) => page.getByRole('img', { name: 'Locked' });
-
-async function setVisibility(page, visibilityState) {
-  await page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
 
 test('acceptance check 9: restore purchase', async ({ page }) => {
   await openApp(page, { path: '/unlock' });

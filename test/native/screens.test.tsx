@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import * as tempoMarkings from '@/shared/music/tempoMarkings';
 
@@ -46,3 +47,22 @@ test('a screen that throws offers the way back to the metronome', async () => {
   await advanceTimers();
   expect(screen.getByRole('button', { name: 'Start' })).toBeVisible();
 });
+
+test('the Trainer screen can stop a click that is not its own', async () => {
+  await renderApp({ isPremium: true });
+  for (const name of ['Start', 'Trainer']) {
+    fireEvent.press(screen.getByRole('button', { name }));
+    await advanceTimers();
+  }
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeVisible();
+});
+
+test.each(['Start', 'Tap'])(
+  'touching %s dismisses the keyboard, which commits a typed tempo',
+  async (name) => {
+    await renderApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    fireEvent(screen.getByRole('button', { name }), 'pressIn', { nativeEvent: { timestamp: 0 } });
+    expect(dismissKeyboard).toHaveBeenCalled();
+  },
+);

@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button';
 
@@ -19,6 +20,8 @@ export function PlayButton({ isPlaying, ...buttonProps }: PlayButtonProps): Reac
       iconFilled
       variant="primary"
       size="large"
+      // Commits a number that is being typed. A phone does not blur a field when a button is pressed.
+      onPressIn={() => Keyboard.dismiss()}
       {...buttonProps}
     />
   );

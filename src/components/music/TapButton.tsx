@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { createTapTempo } from '@/shared/music/tapTempo';
 
@@ -16,6 +17,7 @@ export function TapButton({ onChange, ...buttonProps }: TapButtonProps): ReactNo
   const hasTouchDown = useRef(false);
 
   function handleTap(tapTimeMs: number): void {
+    Keyboard.dismiss();
     const bpm = registerTap(tapTimeMs);
     if (bpm !== null) onChange(bpm);
   }

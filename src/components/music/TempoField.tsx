@@ -1,18 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 
 import { useFormat } from '@/shared/i18n/useFormat';
-import { createThemedStyles, useTheme } from '@/shared/theme/theme';
+import { createThemedStyles } from '@/shared/theme/theme';
 
+import { NumberInput } from '../NumberInput';
 import { useTextStyle } from '../Text';
 
 interface TempoFieldProps {
   initialBpm: number;
   fontSize: number;
   onChangeText?: (text: string) => void;
-  /** Called when the field loses focus, which submitting also causes. */
-  onFinish: (text: string) => void;
+  onBlur: () => void;
+  /** Called as the field unmounts, so that a rotation keeps the text too. */
+  onCommit: (text: string) => void;
 }
 
 /** The text input that replaces the tempo readout while it is edited. */
@@ -20,10 +21,10 @@ export function TempoField({
   initialBpm,
   fontSize,
   onChangeText,
-  onFinish,
+  onBlur,
+  onCommit,
 }: TempoFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatBpm } = useFormat();
   const styles = useStyles();
   const { lineHeight: readoutHeight } = useTextStyle({ variant: 'display', size: fontSize });
@@ -34,23 +35,19 @@ export function TempoField({
     tabular: true,
   });
   const [text, setText] = useState(formatBpm(initialBpm));
+  const commitText = useEffectEvent(() => onCommit(text));
+  useLayoutEffect(() => () => commitText(), []);
 
   return (
-    <TextInput
+    <NumberInput
       aria-label={t('music.tempo')}
       value={text}
       onChangeText={(newText) => {
         setText(newText);
         onChangeText?.(newText);
       }}
-      onBlur={() => onFinish(text)}
-      inputMode="decimal"
-      enterKeyHint="done"
+      onBlur={onBlur}
       autoFocus
-      selectTextOnFocus
-      disableFullscreenUI
-      allowFontScaling={false}
-      selectionColor={colors.brass}
       style={[textStyle, styles.input, { width: fontSize * 2.4, height: readoutHeight }]}
     />
   );

@@ -49,16 +49,15 @@ export function TempoReadout({
   // The range hint lasts until the tempo next changes.
   if (correctedBpm !== null && correctedBpm !== bpm) setCorrectedBpm(null);
 
-  function commitText(text: string): void {
+  function applyPartialText(text: string): void {
     onChange(parseNumberEntry(text, BPM_RULES, bpmBeforeEdit ?? bpm).value);
   }
 
-  function finishEditing(text: string): void {
+  function commitText(text: string): void {
     const { value, isValid } = parseNumberEntry(text, BPM_RULES, bpmBeforeEdit ?? bpm);
     // An unchanged field must not overwrite a tempo that the trainer has moved meanwhile.
     if (value !== bpmBeforeEdit) onChange(value);
     setCorrectedBpm(isValid ? null : value);
-    setBpmBeforeEdit(null);
   }
 
   return (
@@ -83,8 +82,9 @@ export function TempoReadout({
         <TempoField
           initialBpm={bpmBeforeEdit}
           fontSize={fontSize}
-          onChangeText={commitsWhileTyping ? commitText : undefined}
-          onFinish={finishEditing}
+          onChangeText={commitsWhileTyping ? applyPartialText : undefined}
+          onBlur={() => setBpmBeforeEdit(null)}
+          onCommit={commitText}
         />
       )}
       <View style={styles.unit}>

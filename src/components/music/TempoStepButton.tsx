@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { clampBpm } from '@/shared/music/tempo';
 
@@ -53,6 +54,8 @@ export function TempoStepButton({
       variant="raised"
       size={size}
       delayLongPress={LONG_PRESS_MS}
+      // A phone keeps the tempo field focused, and its text would later overwrite the step.
+      onPressIn={() => Keyboard.dismiss()}
       onPress={() => stepTempo(1)}
       onLongPress={() => {
         stepTempo(FINE_STEP_BPM);

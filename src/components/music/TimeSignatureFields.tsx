@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
-  beatUnitLabel: { flexGrow: 1, flexShrink: 1 },
+  beatUnitLabel: { flexGrow: 1, maxWidth: '100%' },
   beatUnitOptions: { width: 200 },
 });

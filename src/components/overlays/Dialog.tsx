@@ -97,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.edge,
     paddingBottom: SPACING.edge,
   },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: 112, maxWidth: '100%' },
 }));

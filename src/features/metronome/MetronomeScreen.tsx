@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AccentRow } from '@/components/music/AccentRow';
@@ -26,6 +26,7 @@ export function MetronomeScreen(): ReactNode {
   const isPlaying = usePlaybackState((state) => state.status !== 'stopped');
   const { isShort, hasTwoPanes } = useWindowLayout();
   const pulse = useBeatPulse(subscribeToBeats);
+  const scrollRef = useRef<ScrollView>(null);
   useKeyboardShortcuts();
   const gap = isShort ? 6 : SPACING.md;
 
@@ -43,7 +44,10 @@ export function MetronomeScreen(): ReactNode {
         <View style={[styles.controlPane, { gap }]}>
           <HomeHeader isSingleRow={hasTwoPanes && isShort} />
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
+            persistentScrollbar
+            onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
             style={hasTwoPanes && styles.fittedScroll}
             contentContainerStyle={[styles.scrollContent, { gap }]}
           >

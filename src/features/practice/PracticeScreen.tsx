@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { PlayButton } from '@/components/music/PlayButton';
 import { Screen } from '@/components/Screen';
@@ -14,15 +13,10 @@ export function PracticeScreen(): ReactNode {
   const { togglePlayback } = usePlayback();
   const isPlaying = usePlaybackState((state) => state.status !== 'stopped');
 
-  function togglePractice(): void {
-    Keyboard.dismiss();
-    togglePlayback();
-  }
-
   return (
     <Screen
       title={t('practice.title')}
-      footer={<PlayButton isPlaying={isPlaying} onPress={togglePractice} />}
+      footer={<PlayButton isPlaying={isPlaying} onPress={togglePlayback} />}
     >
       <PracticeCounters />
       <CountInCard />

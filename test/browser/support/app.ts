@@ -33,6 +33,17 @@ export async function enterTempo(page: Page, text: string): Promise<void> {
   await page.keyboard.press('Enter');
 }
 
+/** Tells the app that it has moved to the background or the foreground. */
+export async function setVisibility(
+  page: Page,
+  visibilityState: DocumentVisibilityState,
+): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
 /** Stores a document for the app to find at its first launch, such as `settings`. */
 export async function seedDocument(page: Page, key: string, value: unknown): Promise<void> {
   const entry = { storageKey: `barline:${key}`, text: JSON.stringify({ version: 1, value }) };

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { PlaybackStore } from '@/features/playback';
@@ -23,6 +24,7 @@ export function createTempoDrag(playback: PlaybackStore, getBpmChange: GetBpmCha
       drag.previousPoint = point;
       drag.remainderBpm = 0;
     })
+    .onStart(() => Keyboard.dismiss())
     .onUpdate((point) => {
       drag.remainderBpm += getBpmChange(drag.previousPoint, point);
       drag.previousPoint = point;

@@ -4,7 +4,7 @@ export interface Point {
 }
 
 /** The ring and the dial are drawn in one square of this size, centred on the origin. */
-const DIAL_CANVAS_SIZE = 324;
+export const DIAL_CANVAS_SIZE = 324;
 export const DIAL_VIEW_BOX = `${-DIAL_CANVAS_SIZE / 2} ${-DIAL_CANVAS_SIZE / 2} ${DIAL_CANVAS_SIZE} ${DIAL_CANVAS_SIZE}`;
 
 /** One tick of the dial is 1 BPM, and a full turn is 60. */
@@ -14,7 +14,7 @@ export const DEGREES_PER_BPM = 6;
 const DEAD_ZONE_RATIO = 0.12;
 
 /** Angles run clockwise from the top. */
-function getPointOnCircle(radius: number, angleDeg: number): Point {
+export function getPointOnCircle(radius: number, angleDeg: number): Point {
   const angleRad = (angleDeg * Math.PI) / 180;
   return { x: radius * Math.sin(angleRad), y: -radius * Math.cos(angleRad) };
 }

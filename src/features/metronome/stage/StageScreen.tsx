@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BpmText } from '@/components/music/BpmText';
+import { TempoUnitIcon } from '@/components/music/NoteIcons';
 import { Text } from '@/components/Text';
 import { useWindowLayout } from '@/components/useWindowLayout';
 import { usePlaybackState } from '@/features/playback';
@@ -40,7 +41,7 @@ export function StageScreen(): ReactNode {
 
   function getSubtitle(): string {
     if (isChangePending) return t('metronome.pendingChange');
-    if (!song) return formatTimeSignature(click);
+    if (!song) return t(`music.subdivisions.${click.subdivision}`);
     if (!song.next) return t('stage.lastSong');
     return t('stage.next', { name: song.next.name, bpm: formatBpm(song.next.bpm) });
   }
@@ -75,7 +76,18 @@ export function StageScreen(): ReactNode {
             <PracticeStatus />
           </View>
         </View>
-        <BpmText bpm={click.bpm} size={(hasTwoPanes ? 128 : 156) * scale} />
+        <View style={hasTwoPanes && styles.tempoInRow}>
+          <BpmText bpm={click.bpm} size={(hasTwoPanes ? 128 : 156) * scale} />
+          <View style={[styles.meter, { marginTop: -SPACING.lg * scale }]}>
+            <TempoUnitIcon tempoUnit={click.tempoUnit} color="muted" size={24 * scale} />
+            <Text
+              variant="subheading"
+              size={20 * scale}
+              color="muted"
+              maxScale={1}
+            >{`${t('music.bpm')} · ${formatTimeSignature(click)}`}</Text>
+          </View>
+        </View>
       </View>
       <BeatBars height={(hasTwoPanes ? 44 : 112) * scale} />
       <StageControls height={(hasTwoPanes ? 80 : 96) * scale} />
@@ -92,4 +104,6 @@ const styles = StyleSheet.create({
   mainRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.sm },
   titlesInRow: { flex: 1 },
+  tempoInRow: { alignItems: 'flex-end' },
+  meter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
