@@ -121,6 +121,8 @@ test('a song without a kit takes the working kit', async ({ page }) => {
   await getButton(page, 'Import').click();
   await pasteList(page, 'Title,BPM,Kit\nNight Bus,96,\nSlow Waltz,84,classic');
   await getButton(page, 'Import 2 songs').click();
+  await getButton(page, 'Share setlist').waitFor();
+  await page.reload();
 
   await getButton(page, 'Share setlist').click();
   const csvText = await readFile(await downloadFile(page, 'As a CSV file'), 'utf8');
