@@ -19,7 +19,7 @@ export function describeNowPlaying(
 ): NowPlaying {
   return {
     title: (songPosition?.preset ?? activePreset)?.name ?? t('background.defaultTitle'),
-    subtitle: describeTempo(audition?.click ?? click, t),
+    subtitle: describeTempo(audition ?? click, t),
     setlistName: songPosition?.setlist.name ?? '',
     isPlaying: status !== 'stopped',
     hasPrevious: songPosition?.previous !== undefined,

@@ -1,7 +1,6 @@
 import type { PlaybackState } from '@/features/playback';
-import { MIN_SWING } from '@/shared/music/clickSettings';
 import { DEFAULT_KIT_ID } from '@/shared/music/kits';
-import { supportsSwing } from '@/shared/music/meter';
+import { isSwingAudible } from '@/shared/music/meter';
 import type { Settings } from '@/shared/settings/settings';
 
 /** Lists the features that are switched on while the click plays, by fixed names. */
@@ -12,7 +11,7 @@ export function listFeaturesInUse(playback: PlaybackState, settings: Settings): 
   const usageByFeature = {
     playback: true,
     subdivision: click.subdivision !== 'quarter',
-    swing: supportsSwing(click.subdivision) && click.swing > MIN_SWING,
+    swing: isSwingAudible(click),
     soundKits: click.kitId !== DEFAULT_KIT_ID,
     setlist: activePreset !== null,
     trainer: trainer !== null,
