@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 /** Jest runs the `*.test.tsx` files on the phone code path. Vitest runs `*.test.ts` in Node. */
 const createProject = (platform) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+  const compilerCaller = { ...babelOptions.caller, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -25,7 +27,11 @@ const createProject = (platform) => {
       // Metro resolves this package's `react-native` field, which Jest ignores.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      // As in the app's bundle, React Compiler compiles our own source only.
+      '^(?!.*node_modules).+\\.tsx?$': [babelJest, { ...babelOptions, caller: compilerCaller }],
+      '\\.mjs$': [babelJest, babelOptions],
+    },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   };
 };

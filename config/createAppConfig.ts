@@ -113,6 +113,7 @@ export function createAppConfig(environment: Environment, assetDirectory: string
     },
     web: { output: 'single', favicon: `${assetDirectory}/favicon.png` },
     plugins: listPlugins(environment, assetDirectory),
+    experiments: { reactCompiler: true },
     extra: { eas: { projectId: environment.EAS_PROJECT_ID || undefined } },
   };
 }
