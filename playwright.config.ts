@@ -11,7 +11,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  // Many tests only wait for real-time audio, so there is one more worker than the smallest CI has cores.
+  // Many tests only wait for real-time audio, so three workers fit on two cores.
   workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
