@@ -12,6 +12,7 @@ interface Picture {
   /** The buttons to press after loading a song, by the start of their names. */
   buttonNames: string[];
   playingTimeMs?: number;
+  hasBeatLight?: boolean;
 }
 
 const PICTURES: Picture[] = [
@@ -23,6 +24,7 @@ const PICTURES: Picture[] = [
     colorScheme: 'dark',
     buttonNames: ['Trainer', 'Start'],
     playingTimeMs: 30_000,
+    hasBeatLight: false,
   },
   { name: 'stage', colorScheme: 'dark', isLandscape: true, buttonNames: ['Start', 'Stage view'] },
 ];
@@ -46,6 +48,7 @@ void runWithPreview(async (browser) => {
     isLandscape,
     buttonNames,
     playingTimeMs = 1800,
+    hasBeatLight = true,
   } of PICTURES) {
     const viewport = isLandscape ? { width: 844, height: 390 } : { width: 390, height: 780 };
     const page = await createPage(browser, { colorScheme, viewport, deviceScaleFactor: 2 });
@@ -55,7 +58,7 @@ void runWithPreview(async (browser) => {
     for (const buttonName of ['Harbour Lights', ...buttonNames])
       await getButton(page, buttonName).click();
     await page.waitForTimeout(playingTimeMs);
-    await freezeOnBeat(page);
+    if (hasBeatLight) await freezeOnBeat(page);
     await page.screenshot({ path: `docs/images/${name}.png` });
     await page.close();
   }

@@ -1,7 +1,7 @@
 import { LATENCY_OFFSET_MS_RANGE } from '@/shared/settings/settings';
 
+import { LONG_INTERVAL_SEC, startAdaptiveHeartbeat } from './audio/adaptiveHeartbeat';
 import type { OpenOutput } from './audio/audioOutput';
-import { HEARTBEAT_INTERVAL_SEC } from './audio/bufferSources';
 import { startScheduler } from './audio/scheduler';
 import { createBeatEvent } from './beatEvent';
 import type { Program } from './plan/program';
@@ -10,9 +10,9 @@ import type { Playhead } from './playbackProgress';
 import type { PlaybackServices } from './playbackServices';
 import type { BeatEvent } from './playbackStore';
 
-/** Half a 60 Hz frame. A beat emitted this early is drawn on the frame nearest to its click. */
-const DISPLAY_LEAD_SEC = 0.008;
-const MAX_TIMER_DELAY_SEC = 1.5 * HEARTBEAT_INTERVAL_SEC;
+/** Offsets part of the wait for the next display frame. The output's latency offsets the rest. */
+const DISPLAY_LEAD_SEC = 0.004;
+const MAX_TIMER_DELAY_SEC = 1.5 * LONG_INTERVAL_SEC;
 const MAX_LATENCY_SEC = LATENCY_OFFSET_MS_RANGE.max / 1000;
 
 interface RunListeners {
@@ -111,7 +111,7 @@ export function startPlaybackRun(
     }
   }
 
-  const stopHeartbeat = audioBackend.startHeartbeat(context, {
+  const heartbeat = startAdaptiveHeartbeat(context, audioBackend.startHeartbeat, {
     onTick: () => runIfPlaying(handleHeartbeat),
     onSuspend: listeners.onSuspend,
   });
@@ -119,14 +119,17 @@ export function startPlaybackRun(
 
   return {
     output,
-    submitEdit: scheduler.submitEdit,
+    submitEdit(editedProgram) {
+      scheduler.submitEdit(editedProgram);
+      heartbeat.shortenInterval();
+    },
     getPlayhead,
     stopRun() {
       const timeSec = context.currentTime;
       isStopped = true;
       // After an automatic stop nothing is queued, and the last click may decay.
       if (!timeline.hasEndedAt(timeSec)) clickSources.cancelAll();
-      stopHeartbeat();
+      heartbeat.stopHeartbeat();
       clearTimeout(beatTimer);
       const beat = timeline.findBeatAt(timeSec);
       return beat ? { beat, timeSec } : null;

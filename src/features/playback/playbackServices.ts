@@ -25,15 +25,19 @@ export interface AudioSession {
   subscribeToInterruptions(listener: () => void): () => void;
 }
 
-interface HeartbeatListeners {
-  /** Called ten times a second by the audio engine, also while JavaScript timers are frozen. */
+export interface HeartbeatListeners {
+  /** Called at each interval by the audio engine, also while JavaScript timers are frozen. */
   onTick: () => void;
   /** Called when a browser suspends the context. Phones report that through `AudioSession`. */
   onSuspend: () => void;
 }
 
 /** Returns the function that stops the heartbeat. */
-export type StartHeartbeat = (context: AudioContext, listeners: HeartbeatListeners) => () => void;
+export type StartHeartbeat = (
+  context: AudioContext,
+  intervalSec: number,
+  listeners: HeartbeatListeners,
+) => () => void;
 
 export interface AudioBackend {
   /** Called once, for the first sound, so that launching the app leaves other audio playing. */

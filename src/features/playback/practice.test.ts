@@ -19,7 +19,7 @@ test('the bar number and elapsed time exclude the count-in', async () => {
   const { playback, context } = await startTestPlayback({}, { countInEnabled: true });
   context.advanceTime(1.9);
   expect(playback.getState()).toMatchObject({ barNumber: 0, elapsedSec: 0 });
-  context.advanceTime(5.2);
+  context.advanceTime(5.5);
   expect(playback.getState()).toMatchObject({ barNumber: 3, elapsedSec: 5 });
 });
 

@@ -25,15 +25,19 @@ const clickArbitrary = fc.oneof(
     }),
   },
 );
-/** The pause after an action: within a drag, or between separate edits. */
-const pauseArbitrary = fc.oneof(createSecondsArbitrary(3, 120), createSecondsArbitrary(3, 1500));
+/** The pause after an action: within a drag, between edits, or until the heartbeat slows. */
+const pauseArbitrary = fc.oneof(
+  { weight: 8, arbitrary: createSecondsArbitrary(3, 120) },
+  { weight: 8, arbitrary: createSecondsArbitrary(3, 1500) },
+  { weight: 1, arbitrary: createSecondsArbitrary(3900, 5000) },
+);
 const createStepsArbitrary = (value, pauseSec = pauseArbitrary) =>
   fc.array(fc.record({ value, pauseSec }), { minLength: 1, maxLength: 25, size: 'max' });
 
 const getIntervalSec = ({ bpm, beatUnit, subdivision }) =>
   ((60 / bpm) * (4 / beatUnit)) / CLICK_COUNTS[subdivision];
 
-/** Spells a bar with one letter for each click: accent, normal or ghost. */
+/** Serialises a bar with one letter for each click: accent, normal or ghost. */
 const serializeBar = ({ beatsPerBar, subdivision }) => {
   const ticks = 'g'.repeat(CLICK_COUNTS[subdivision] - 1);
   return `a${ticks}${`n${ticks}`.repeat(beatsPerBar - 1)}`;

@@ -63,14 +63,19 @@ test('a muted beat silences its ticks', async () => {
   expect(listOffsetsMs(context)).toEqual([0, 250, 1000, 1250]);
 });
 
-test('a 3 s stall loses nothing at the densest setting', async () => {
-  const click = { bpm: 300, beatsPerBar: 16, beatUnit: 16, subdivision: 'sixteenthTriplet' };
-  const { context } = await startTestPlayback(click);
-  context.advanceTime(1);
-  context.stallMainThread(3);
-  context.advanceTime(1);
-  expect(listOffsetFrames(context)).toEqual(Array.from({ length: 600 }, (_, index) => index * 400));
-});
+test.each([1, 6])(
+  'a 3 s stall after %d s loses nothing at the densest setting',
+  async (startSec) => {
+    const click = { bpm: 300, beatsPerBar: 16, beatUnit: 16, subdivision: 'sixteenthTriplet' };
+    const { context } = await startTestPlayback(click);
+    context.advanceTime(startSec);
+    context.stallMainThread(3);
+    context.advanceTime(7 - startSec);
+    expect(listOffsetFrames(context)).toEqual(
+      Array.from({ length: 1200 }, (_, index) => index * 400),
+    );
+  },
+);
 
 test('a stall beyond the horizon skips the overdue clicks and keeps the grid', async () => {
   const { context } = await startTestPlayback({ bpm: 60 });

@@ -1,10 +1,8 @@
 import type { AudioBuffer, AudioBufferSourceNode, AudioContext } from 'react-native-audio-api';
 
-export const HEARTBEAT_INTERVAL_SEC = 0.1;
-
-export function createHeartbeatBuffer(context: AudioContext): AudioBuffer {
+export function createSilentBuffer(context: AudioContext, durationSec: number): AudioBuffer {
   const { sampleRate } = context;
-  return context.createBuffer(1, Math.round(HEARTBEAT_INTERVAL_SEC * sampleRate), sampleRate);
+  return context.createBuffer(1, Math.round(durationSec * sampleRate), sampleRate);
 }
 
 export function connectSource(context: AudioContext, buffer: AudioBuffer): AudioBufferSourceNode {

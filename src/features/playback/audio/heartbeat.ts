@@ -1,12 +1,12 @@
-import { connectSource, createHeartbeatBuffer } from './bufferSources';
+import { connectSource, createSilentBuffer } from './bufferSources';
 import type { StartHeartbeat } from '../playbackServices';
 
 /**
  * Ticks on each loop of a silent source. Android freezes JavaScript timers in the background,
  * but the audio engine's events do not go through timers.
  */
-export const startHeartbeat: StartHeartbeat = (context, { onTick }) => {
-  const source = connectSource(context, createHeartbeatBuffer(context));
+export const startHeartbeat: StartHeartbeat = (context, intervalSec, { onTick }) => {
+  const source = connectSource(context, createSilentBuffer(context, intervalSec));
   source.loop = true;
   source.onLoopEnded = onTick;
   source.start();

@@ -1,13 +1,13 @@
 import type { AudioBufferSourceNode } from 'react-native-audio-api';
 
-import { connectSource, createHeartbeatBuffer } from './bufferSources';
+import { connectSource, createSilentBuffer } from './bufferSources';
 import type { StartHeartbeat } from '../playbackServices';
 
 /** A browser has no event for the end of a loop, so each silent source starts the next. */
-export const startHeartbeat: StartHeartbeat = (context, { onTick, onSuspend }) => {
+export const startHeartbeat: StartHeartbeat = (context, intervalSec, { onTick, onSuspend }) => {
   // The library's types describe its native build. Its web build wraps the browser's context.
   const browserContext = context.context as unknown as BaseAudioContext;
-  const buffer = createHeartbeatBuffer(context);
+  const buffer = createSilentBuffer(context, intervalSec);
   let source = startSource();
 
   function startSource(): AudioBufferSourceNode {

@@ -13,9 +13,9 @@ const COMMIT_WINDOW_SEC = 0.1 + 1e-7;
 const EDIT_BURST_GAP_SEC = 0.25;
 /** A burst still queues this many clicks, which at common tempos is the full horizon. */
 const MIN_PENDING_CLICK_COUNT = 8;
-/** Exceeds the commit window plus a heartbeat interval, with a margin for a late heartbeat. */
+/** Exceeds the commit window plus the heartbeat's short interval, with a margin for a late tick. */
 const MIN_HORIZON_SEC = 0.4;
-const MAX_HORIZON_SEC = 4;
+export const MAX_HORIZON_SEC = 4;
 /** The render budget allows 450 sources. The rest are left for the heartbeat and previews. */
 const MAX_SOURCE_COUNT = 430;
 /** The native engine queues 1,023 commands between renders. A new source takes six of them. */

@@ -64,7 +64,7 @@ async function renderScenario(
   let emitTick = (): void => {};
   const playback = await createPagePlayback({
     createContext: () => wrapAsOutput(context),
-    startHeartbeat(_context, { onTick }) {
+    startHeartbeat(_context, _intervalSec, { onTick }) {
       emitTick = onTick;
       return () => (emitTick = () => {});
     },
