@@ -27,7 +27,7 @@ export function StatusChip({
   const chip = (
     <View style={styles.chip}>
       {icon && <Icon icon={icon} color={color} size={14} />}
-      <Text variant="label" color={color} tabular style={styles.label}>
+      <Text variant="label" color={color} maxScale={1.4} tabular style={styles.label}>
         {label}
       </Text>
     </View>

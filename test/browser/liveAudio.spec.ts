@@ -34,6 +34,13 @@ async function expectClicks(page: Page, startSec: number, endSec: number, offset
   expectOnsetsAt(frames, sampleRate, offsetsSec);
 }
 
+/** Expects a click at every `intervalSec`, from `startSec` until about 2 s from now. */
+async function expectUnbrokenGrid(page: Page, startSec: number, intervalSec: number) {
+  const clickCount = Math.ceil(((await readAudioTimeSec(page)) + 2 - startSec) / intervalSec);
+  const endSec = startSec + (clickCount - 0.5) * intervalSec;
+  await expectClicks(page, startSec, endSec, listGridTimes(clickCount, intervalSec));
+}
+
 test('acceptance check 7: background playback', async ({ page }) => {
   test.slow();
   await startMetronome(page, { bpm: 60 });
@@ -64,10 +71,17 @@ test('a 3 s main-thread stall loses no click', async ({ page }) => {
   await startMetronome(page, { bpm: 113.7, subdivision: 'eighth' });
   const startSec = await waitForFirstClick(page);
   await stallMainThread(page, 3000);
-  const endSec = (await readAudioTimeSec(page)) + 2;
-  const intervalSec = 30 / 113.7;
-  const clickCount = Math.ceil((endSec - startSec) / intervalSec);
-  await expectClicks(page, startSec, endSec, listGridTimes(clickCount, intervalSec));
+  await expectUnbrokenGrid(page, startSec, 30 / 113.7);
+});
+
+test('rotating, navigating and switching language do not disturb the click', async ({ page }) => {
+  await startMetronome(page, { bpm: 187.3 });
+  const startSec = await waitForFirstClick(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Language').click();
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await expectUnbrokenGrid(page, startSec, 60 / 187.3);
 });
 
 test('20 BPM returns after 9 s of silence, with frozen timers and a stall', async ({ page }) => {
