@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -7,6 +7,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/shared/theme/tokens';
 
 import { Adjustable } from './Adjustable';
 import { Text } from './Text';
+import { useMeasuredSize } from './useMeasuredSize';
 
 const THUMB_SIZE = 28;
 /** A drag must be this horizontal before it takes over from a scroll view. */
@@ -38,7 +39,8 @@ export function Slider({
   onChange,
 }: SliderProps): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const { size, onLayout } = useMeasuredSize();
+  const width = size?.width ?? 0;
 
   function changeValue(rawValue: number): void {
     onChange(Math.min(max, Math.max(min, Math.round(rawValue / step) * step)));
@@ -76,10 +78,7 @@ export function Slider({
         </Text>
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
+        <View collapsable={false} onLayout={onLayout}>
           <Adjustable
             label={label}
             value={value}

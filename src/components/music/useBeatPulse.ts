@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
-import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useDeviceStatus } from '@/shared/device/deviceStatus';
 
+import { startBlink } from '../startBlink';
 import type { BeatPulse } from './BeatLight';
 
 const FADE_MS = 150;
@@ -24,11 +25,8 @@ export function useBeatPulse(subscribeToBeats: (listener: BeatListener) => () =>
         subscribeToBeats((beat) => {
           if (!beat.isVisible) return;
           const holdMs = Math.min(MAX_HOLD_MS, beat.durationSec * 1000 * HOLD_SHARE_OF_BEAT);
-          const fade = withTiming(0, { duration: prefersReducedMotion ? 0 : FADE_MS });
           beatIndex.set(beat.beatIndex);
-          intensity.set(1);
-          // Under reduced motion Reanimated would skip the delay, and the beat would never light.
-          intensity.set(withDelay(holdMs, fade, ReduceMotion.Never));
+          startBlink(intensity, { peak: 1, holdMs, fadeMs: FADE_MS, prefersReducedMotion });
         }),
       [subscribeToBeats, prefersReducedMotion, beatIndex, intensity],
     ),

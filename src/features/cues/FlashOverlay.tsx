@@ -1,13 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { startBlink } from '@/components/startBlink';
 import { useDeviceStatus } from '@/shared/device/deviceStatus';
 import { useSettingsState } from '@/shared/settings/settingsStore';
 import { useTheme } from '@/shared/theme/theme';
@@ -31,10 +26,8 @@ export function FlashOverlay(): ReactNode {
   useEffect(
     () =>
       flash.subscribeToCues(({ isAccent }) => {
-        // Reduced motion removes the fade. It must keep the hold, or no frame would show the flash.
-        const fade = withTiming(0, { duration: prefersReducedMotion ? 0 : FADE_MS });
-        opacity.set(isAccent ? 1 : UNACCENTED_OPACITY);
-        opacity.set(withDelay(HOLD_MS, fade, ReduceMotion.Never));
+        const peak = isAccent ? 1 : UNACCENTED_OPACITY;
+        startBlink(opacity, { peak, holdMs: HOLD_MS, fadeMs: FADE_MS, prefersReducedMotion });
       }),
     [flash, opacity, prefersReducedMotion],
   );
